@@ -1,0 +1,4 @@
+export * from './models';
+export * from './postFilter';
+export * from './revise';
+export * from './status';

@@ -1,0 +1,9 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The instant that lies `ms` from now. */
+export function fromNow(ms = 0): string {
+  return new Date(Date.now() + ms).toISOString();
+}

@@ -1,0 +1,4 @@
+export * from './days';
+export * from './durations';
+export * from './freeSlots';
+export * from './wallTime';
