@@ -67,3 +67,6 @@ export interface NetworkPublisher {
     externalPostId: string,
   ): Promise<NetworkResult<string>>;
 }
+
+/** How far a network's clock may be behind ours when `check` compares times. */
+export const CLOCK_SKEW_MS = 30_000;

@@ -18,9 +18,51 @@ export interface Fault {
   waitMs?: number;
   /** For `check`: what follows once the post is known not to be live. */
   ifAbsent?: 'retry' | 'fail';
-  /** What was prepared is of no more use. */
+  /** What was prepared is of no more use (for `check`: once the post is known not to be live). */
   prepareAgain?: boolean;
+  /** For `retry`: meeting this fault a second time is permanent. */
+  onlyOnce?: boolean;
+  /** After an unclear call, this refusal suggests that the earlier call landed. */
+  suggestsLive?: boolean;
 }
 
 export type NetworkResult<Value> =
   {ok: true; value: Value} | {ok: false; fault: Fault};
+
+export function succeeded<Value>(value: Value): NetworkResult<Value> {
+  return {ok: true, value};
+}
+
+export function faulted(fault: Fault): NetworkResult<never> {
+  return {ok: false, fault};
+}
+
+export function mapResult<From, To>(
+  result: NetworkResult<From>,
+  convert: (value: From) => To,
+): NetworkResult<To> {
+  return result.ok ? succeeded(convert(result.value)) : result;
+}
+
+/** Every value in order, or the first fault. */
+export async function allResults<Value>(
+  calls: Promise<NetworkResult<Value>>[],
+): Promise<NetworkResult<Value[]>> {
+  const values: Value[] = [];
+  for (const result of await Promise.all(calls)) {
+    if (!result.ok) {
+      return result;
+    }
+    values.push(result.value);
+  }
+  return succeeded(values);
+}
+
+/** The same fault met by a publish call that may have gone through regardless. */
+export function inDoubt(fault: Fault): Fault {
+  return {
+    ...fault,
+    action: 'check',
+    ifAbsent: fault.action === 'fail' ? 'fail' : 'retry',
+  };
+}
