@@ -26,7 +26,7 @@ export interface PixelRect {
   height: number;
 }
 
-/** Each result is a new JPEG, which the caller keeps or discards. */
+/** Each result is a new file, which the caller keeps or discards. */
 export interface Imaging {
   /** Rejects if this device cannot decode the photo. */
   shrink(photo: DeviceFile, maxBytes: number): Promise<DeviceFile>;

@@ -2,6 +2,7 @@ import {ruleMessages} from '@ninefold/core';
 import {accounts} from './accounts';
 import {calendar} from './calendar';
 import {common} from './common';
+import {device} from './device';
 import {editor} from './editor';
 import {feed} from './feed';
 import {library} from './library';
@@ -16,6 +17,7 @@ export const en = {
   accounts,
   calendar,
   common,
+  device,
   editor,
   feed,
   library,

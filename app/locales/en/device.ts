@@ -1,0 +1,3 @@
+export const device = {
+  notificationChannel: 'Posts and accounts',
+} as const;
