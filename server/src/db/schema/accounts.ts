@@ -24,7 +24,11 @@ export const accounts = pgTable(
     createdAt: instant().notNull().default(now),
   },
   table => [
-    unique('social_accounts_once').on(table.workspaceId, table.network, table.externalId),
+    unique('social_accounts_once').on(
+      table.workspaceId,
+      table.network,
+      table.externalId,
+    ),
   ],
 );
 

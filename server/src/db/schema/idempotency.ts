@@ -1,4 +1,11 @@
-import {index, json, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  index,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {instant, now} from '../columns';
 import {users} from './people';
 

@@ -1,4 +1,12 @@
-import {doublePrecision, index, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type {MediaItem, VideoFacts} from '@ninefold/core';
 import {instant, now} from '../columns';
 import {workspaces} from './people';
@@ -24,7 +32,13 @@ export const media = pgTable(
     usedCount: integer().notNull().default(0),
     createdAt: instant().notNull().default(now),
   },
-  table => [index('media_items_newest').on(table.workspaceId, table.createdAt, table.id)],
+  table => [
+    index('media_items_newest').on(
+      table.workspaceId,
+      table.createdAt,
+      table.id,
+    ),
+  ],
 );
 
 export type MediaRow = typeof media.$inferSelect;

@@ -1,0 +1,18 @@
+import {accountTasks} from '../accounts/tasks';
+import {authTasks} from '../auth/tasks';
+import {feedTasks} from '../feed/tasks';
+import {forgetOldWrites} from '../http/idempotency';
+import {sendMail} from '../mail/queueMail';
+import {mediaTasks} from '../media/tasks';
+import {notificationTasks} from '../notifications/tasks';
+import type {Task} from './task';
+
+export const tasks: Task<never>[] = [
+  {name: 'forgetOldWrites', cron: '17 3 * * *', run: forgetOldWrites},
+  sendMail,
+  ...accountTasks,
+  ...authTasks,
+  ...feedTasks,
+  ...mediaTasks,
+  ...notificationTasks,
+];
