@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@ninefold/core';
 import {z} from 'zod';
 import {inDoubt, type Fault} from '../result';
 
@@ -8,19 +9,18 @@ interface Row extends Fault {
   unclear?: boolean;
 }
 
-const MINUTE = 60_000;
 const PERMISSION_CODES = Array.from({length: 100}, (_, index) => 200 + index);
 
 export const THROTTLED: Fault = {
   action: 'wait',
-  waitMs: 5 * MINUTE,
+  waitMs: 5 * MINUTE_MS,
   code: 'throttled',
   message: 'Instagram asked for a pause, as this account has made many calls.',
 };
 
 export const QUOTA_SPENT: Fault = {
   action: 'wait',
-  waitMs: 10 * MINUTE,
+  waitMs: 10 * MINUTE_MS,
   code: 'quota_spent',
   message:
     "This account has reached Instagram's limit of automatic posts for 24 hours. Wait, or post by hand.",

@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@ninefold/core';
 import {z} from 'zod';
 import {inDoubt, type Fault} from '../result';
 
@@ -7,11 +8,9 @@ interface Row extends Fault {
   body?: RegExp;
 }
 
-const MINUTE = 60_000;
-
 export const THROTTLED: Fault = {
   action: 'wait',
-  waitMs: 5 * MINUTE,
+  waitMs: 5 * MINUTE_MS,
   code: 'throttled',
   message: 'X asked for a pause, as this account has posted a lot.',
 };
@@ -86,7 +85,7 @@ const TABLE: Row[] = [
     status: 429,
     body: /usage-capped/,
     action: 'wait',
-    waitMs: 60 * MINUTE,
+    waitMs: 60 * MINUTE_MS,
     code: 'usage_capped',
     message:
       'This server has used its monthly allowance on X. Ask whoever runs Ninefold to raise it.',
