@@ -8,9 +8,37 @@ CREATE TABLE "social_accounts" (
 	"token_status" text DEFAULT 'connected' NOT NULL,
 	"token_expires_at" timestamp(3) with time zone,
 	"sealed_tokens" text,
+	"connection_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"renewing_until" timestamp(3) with time zone,
+	"warned_of_expiry" timestamp(3) with time zone,
+	"grantor_id" text,
+	"avatar_url" text,
 	"approver_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "social_accounts_once" UNIQUE("workspace_id","network","external_id")
+);
+--> statement-breakpoint
+CREATE TABLE "connections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"account_id" uuid,
+	"network" text NOT NULL,
+	"return_to" text NOT NULL,
+	"state" text,
+	"sealed_verifier" text NOT NULL,
+	"ticket" text,
+	"sealed_grant" text,
+	"refusal" text,
+	"connected_ids" uuid[],
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "connections_state_unique" UNIQUE("state"),
+	CONSTRAINT "connections_ticket_unique" UNIQUE("ticket")
+);
+--> statement-breakpoint
+CREATE TABLE "data_deletions" (
+	"code" text PRIMARY KEY NOT NULL,
+	"completed_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -102,6 +130,9 @@ CREATE TABLE "posts" (
 );
 --> statement-breakpoint
 ALTER TABLE "social_accounts" ADD CONSTRAINT "social_accounts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "connections" ADD CONSTRAINT "connections_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "connections" ADD CONSTRAINT "connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "connections" ADD CONSTRAINT "connections_account_id_social_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."social_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_items" ADD CONSTRAINT "media_items_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
