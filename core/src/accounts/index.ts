@@ -1,1 +1,4 @@
+export * from './handle';
 export * from './models';
+export * from './pastedToken';
+export * from './reconnecting';

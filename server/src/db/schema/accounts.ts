@@ -46,8 +46,12 @@ export type AccountRow = typeof accounts.$inferSelect;
 /** A sign-in at a network, from its start until the person who began it completes it. */
 export const connections = pgTable('connections', {
   id: uuid().primaryKey().defaultRandom(),
-  workspaceId: uuid().notNull().references(() => workspaces.id, {onDelete: 'cascade'}),
-  userId: uuid().notNull().references(() => users.id, {onDelete: 'cascade'}),
+  workspaceId: uuid()
+    .notNull()
+    .references(() => workspaces.id, {onDelete: 'cascade'}),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, {onDelete: 'cascade'}),
   /** Set for a Reconnect. */
   accountId: uuid().references(() => accounts.id, {onDelete: 'cascade'}),
   network: text().$type<Network>().notNull(),

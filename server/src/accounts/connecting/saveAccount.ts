@@ -1,0 +1,87 @@
+import {randomUUID} from 'node:crypto';
+import {and, eq} from 'drizzle-orm';
+import type {Network} from '@ninefold/core';
+import {theRow, type Queryable} from '../../db/database';
+import {accounts, type AccountRow} from '../../db/schema/accounts';
+import {posts} from '../../db/schema/posts';
+import {addJobs} from '../../jobs/queue';
+import type {Grant, Profile} from '../../networks/network';
+import {savePost} from '../../posts/savePosts';
+import type {Settings} from '../../settings';
+import {announceAccounts} from '../announceAccounts';
+import {copyProfile} from '../copyProfile';
+import {tokenColumns} from '../tokens/tokenColumns';
+
+interface Connector {
+  settings: Settings;
+  workspaceId: string;
+  userId: string;
+}
+
+export interface GrantedAccount {
+  network: Network;
+  grant: Grant;
+  profile: Profile;
+}
+
+/** Scheduled posts that are Notify only because the token had expired. */
+async function returnPostsToAuto(
+  tx: Queryable,
+  userId: string,
+  accountId: string,
+): Promise<void> {
+  const rows = await tx
+    .select()
+    .from(posts)
+    .where(
+      and(
+        eq(posts.accountId, accountId),
+        eq(posts.status, 'scheduled'),
+        eq(posts.publishMode, 'notify'),
+        eq(posts.byHand, false),
+      ),
+    )
+    .orderBy(posts.id)
+    .for('no key update');
+  for (const post of rows) {
+    await savePost(tx, userId, post, {publishMode: 'auto'});
+  }
+}
+
+/** Adds the account, or reconnects it if the workspace has it already. */
+export async function saveAccount(
+  tx: Queryable,
+  {settings, workspaceId, userId}: Connector,
+  {network, grant, profile}: GrantedAccount,
+): Promise<AccountRow> {
+  const access = {
+    ...tokenColumns(settings, grant.credentials),
+    tokenStatus: 'connected' as const,
+    connectionId: randomUUID(),
+    renewingUntil: null,
+    grantorId: grant.grantorId,
+    handle: profile.handle,
+  };
+  const account = theRow(
+    await tx
+      .insert(accounts)
+      .values({
+        ...access,
+        workspaceId,
+        network,
+        kind: 'business',
+        externalId: profile.externalId,
+      })
+      .onConflictDoUpdate({
+        target: [accounts.workspaceId, accounts.network, accounts.externalId],
+        set: access,
+      })
+      .returning(),
+  );
+  await returnPostsToAuto(tx, userId, account.id);
+  await addJobs(tx, copyProfile, [
+    {payload: {accountId: account.id, ...profile}},
+  ]);
+  await announceAccounts(tx, workspaceId);
+  return account;
+}
