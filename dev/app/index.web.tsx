@@ -1,0 +1,12 @@
+import {createRoot} from 'react-dom/client';
+import {App} from '../../app/App';
+import {createBrowserPlatform} from '../../app/lib/platform/browser/browserPlatform';
+import {createDevRuntime} from './devRuntime';
+import '../../app/styles/page.css';
+
+const runtime = createDevRuntime(
+  window.location.origin,
+  createBrowserPlatform(),
+);
+
+createRoot(document.getElementById('root')!).render(<App runtime={runtime} />);
