@@ -54,9 +54,10 @@ const shown: CSSProperties = {
   ...typography.input,
   position: 'absolute',
   width: '100%',
+  minWidth: 'max-content',
   height: '100%',
   boxSizing: 'border-box',
-  paddingInline: space.sm,
+  paddingInline: space.xs,
   border: `1px solid ${colors.action}`,
   borderRadius: radius.control,
   background: colors.card,
@@ -65,4 +66,4 @@ const shown: CSSProperties = {
   cursor: 'pointer',
 };
 
-const unseen: CSSProperties = {...shown, opacity: 0};
+const unseen: CSSProperties = {...shown, minWidth: 0, opacity: 0};
