@@ -59,15 +59,13 @@ export async function beginSignIn({
     throw notSetUp(adapter);
   }
   const [state, verifier] = [newSecret(), newSecret()];
-  await db
-    .insert(connections)
-    .values({
-      ...asked,
-      network,
-      state,
-      sealedVerifier: seal(settings, verifier),
-      expiresAt: fromNow(HOUR_MS),
-    });
+  await db.insert(connections).values({
+    ...asked,
+    network,
+    state,
+    sealedVerifier: seal(settings, verifier),
+    expiresAt: fromNow(HOUR_MS),
+  });
   const redirectUri = settings.PUBLIC_URL + callbackPath(adapter);
   return {
     authorizeUrl: adapter.signIn.authorizeUrl({state, verifier, redirectUri}),

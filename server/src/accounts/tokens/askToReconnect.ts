@@ -49,7 +49,7 @@ export const askToReconnect: Task<{accountId: string}> = {
       .select({id: users.id, email: users.email})
       .from(users)
       .where(inArray(users.id, [workspace.ownerId, ...account.approverIds]));
-    const link = `${settings.PUBLIC_URL}/app/connect?workspaceId=${workspace.id}&accountId=${accountId}`;
+    const link = `${settings.PUBLIC_URL}/app/connect?accountId=${accountId}`;
     await db.transaction(async tx => {
       await queueMail(
         tx,

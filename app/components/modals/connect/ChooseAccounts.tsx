@@ -1,0 +1,64 @@
+import {Fragment, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {AccountChoice} from '@ninefold/core';
+import {useAction} from '../../../lib/services/useAction';
+import {
+  Button,
+  Card,
+  Divider,
+  InlineError,
+  ModalFrame,
+  Text,
+  Toggle,
+} from '../../ui';
+
+interface ChooseAccountsProps {
+  choices: AccountChoice[];
+  onChoose: (externalIds: string[]) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function ChooseAccounts({
+  choices,
+  onChoose,
+  onClose,
+}: ChooseAccountsProps): ReactElement {
+  const {t} = useTranslation();
+  const [leftOut, setLeftOut] = useState<Record<string, boolean>>({});
+  const chosenIds = choices
+    .map(({externalId}) => externalId)
+    .filter(id => !leftOut[id]);
+  const connect = useAction(() => onChoose(chosenIds));
+
+  return (
+    <ModalFrame
+      title={t('accounts.choose.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          grow
+          label={t('accounts.choose.submit', {count: chosenIds.length})}
+          disabled={chosenIds.length === 0}
+          busy={connect.isBusy}
+          onPress={connect.run}
+        />
+      }>
+      <Text color="quiet">{t('accounts.choose.explainer')}</Text>
+      {connect.error && <InlineError message={connect.error.message} />}
+      <Card list>
+        {choices.map(({externalId, handle}, index) => (
+          <Fragment key={externalId}>
+            {index > 0 && <Divider />}
+            <Toggle
+              label={`@${handle}`}
+              value={!leftOut[externalId]}
+              onChange={isChosen =>
+                setLeftOut({...leftOut, [externalId]: !isChosen})
+              }
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </ModalFrame>
+  );
+}

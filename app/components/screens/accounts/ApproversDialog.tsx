@@ -1,0 +1,71 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {SocialAccount} from '@ninefold/core';
+import {useAction} from '../../../lib/services/useAction';
+import {useRuntime} from '../../../lib/services/useRuntime';
+import {accountSaved, selectMembers} from '../../../lib/store/directory';
+import {useAppSelector} from '../../../lib/store/hooks';
+import {Button, Dialog, InlineError, Toggle} from '../../ui';
+
+interface ApproversDialogProps {
+  account: SocialAccount;
+  onClose: () => void;
+}
+
+export function ApproversDialog({
+  account,
+  onClose,
+}: ApproversDialogProps): ReactElement {
+  const {t} = useTranslation();
+  const {request, store} = useRuntime();
+  const members = useAppSelector(selectMembers);
+  const [switched, setSwitched] = useState<Record<string, boolean>>({});
+  const approves = (userId: string): boolean =>
+    switched[userId] ?? account.approverIds.includes(userId);
+
+  const save = useAction(async () => {
+    const approverIds = members.map(({userId}) => userId).filter(approves);
+    store.dispatch(
+      accountSaved(
+        await request('setApprovers', {accountId: account.id, approverIds}),
+      ),
+    );
+    onClose();
+  });
+
+  return (
+    <Dialog
+      title={t('accounts.approvers.title', {handle: account.handle})}
+      message={t('accounts.approvers.explainer')}
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            variant="secondary"
+            label={t('common.cancel')}
+            onPress={onClose}
+          />
+          <Button
+            label={t('common.save')}
+            busy={save.isBusy}
+            disabled={members.length === 0}
+            onPress={save.run}
+          />
+        </>
+      }>
+      <View>
+        {members.map(({userId, displayName, email}) => (
+          <Toggle
+            key={userId}
+            label={displayName}
+            hint={email}
+            value={approves(userId)}
+            onChange={value => setSwitched({...switched, [userId]: value})}
+          />
+        ))}
+      </View>
+      {save.error && <InlineError message={save.error.message} />}
+    </Dialog>
+  );
+}
