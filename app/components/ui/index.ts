@@ -3,6 +3,7 @@ export {Banner} from './Banner';
 export {Button, type Action, type ButtonProps} from './Button';
 export {Card, Divider} from './Card';
 export {Chip, ChipRow} from './Chip';
+export {CountBadge} from './CountBadge';
 export {EmptyState} from './EmptyState';
 export {ErrorBoundary} from './ErrorBoundary';
 export {ErrorState} from './ErrorState';

@@ -16,9 +16,48 @@ export const common = {
   save: 'Save',
   undo: 'Undo',
   waitingForConnection: 'Waiting for connection',
+  waiting: {
+    create: 'Waiting for connection',
+    change: 'Waiting for connection',
+    delete: 'Waiting for connection to delete. Still scheduled',
+  },
   crash: {
     title: 'Something went wrong on this screen',
     message: 'Your drafts and everything you typed in a post are safe.',
     back: 'Go back',
+  },
+  offline: 'You are offline. Changes are sent when you are back.',
+  sections: 'Sections',
+  tabs: {
+    Calendar: 'Calendar',
+    Feed: 'Feed',
+    Library: 'Library',
+    Accounts: 'Accounts',
+    Settings: 'Settings',
+  },
+  tabWithCount: '{{tab}}, {{count}} waiting',
+  account: {
+    all: 'All',
+    group: 'Accounts',
+    onNetwork: '{{handle}} on {{network}}',
+  },
+  status: {
+    draft: 'Draft',
+    auto: 'Auto',
+    notify: 'Notify',
+    publishing: 'Publishing',
+    notified: 'To post',
+    published: 'Published',
+    failed: 'Failed',
+    skipped: 'Skipped',
+  },
+  noCaption: 'No caption',
+  noDate: 'No date',
+  time: {
+    /** The order of day and month that goes with this language. */
+    locale: 'en-GB',
+    today: 'Today',
+    zone: '{{place}} time',
+    dayAndTime: '{{day}} at {{time}}',
   },
 } as const;

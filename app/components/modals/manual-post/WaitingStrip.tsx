@@ -1,0 +1,3 @@
+export function WaitingStrip(): null {
+  return null;
+}

@@ -1,0 +1,64 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {selectWorkspace, selectWorkspaces} from '../../lib/store/directory';
+import {useAppSelector} from '../../lib/store/hooks';
+import {selectToken} from '../../lib/store/session';
+import type {RootState} from '../../lib/store/store';
+import {colors} from '../../styles/theme';
+import {createLinking} from './linking';
+import {navigationRef} from './navigationRef';
+import {RootStack} from './RootStack';
+import type {Stage} from './stages';
+import {useSettledStack} from './useSettledStack';
+
+const theme: Theme = {
+  ...DefaultTheme,
+  colors: {
+    primary: colors.action,
+    background: colors.page,
+    card: colors.card,
+    text: colors.text,
+    border: colors.line,
+    notification: colors.urgent,
+  },
+};
+
+function selectStage(state: RootState): Stage {
+  if (!selectToken(state)) {
+    return 'signedOut';
+  }
+  if (selectWorkspace(state)) {
+    return 'inWorkspace';
+  }
+  return selectWorkspaces(state)?.length === 0
+    ? 'firstWorkspace'
+    : 'choosingWorkspace';
+}
+
+export function Navigation(): ReactElement {
+  const {t} = useTranslation();
+  const stage = useAppSelector(selectStage);
+  const workspaceId = useAppSelector(state => selectWorkspace(state)?.id);
+  const linking = useMemo(() => createLinking(stage), [stage]);
+  const [ready, setReady] = useState(false);
+  useSettledStack(ready, stage, workspaceId);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: options =>
+          [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+      }}
+      onReady={() => setReady(true)}>
+      <RootStack stage={stage} workspaceId={workspaceId} />
+    </NavigationContainer>
+  );
+}

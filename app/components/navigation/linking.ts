@@ -1,0 +1,79 @@
+import {
+  getActionFromState,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import type {RootParams} from '../../types/navigation';
+import {openLink} from './navigationRef';
+import {stageRoutes, type Stage} from './stages';
+
+const browserBase = '/app';
+
+export const linkConfig: NonNullable<LinkingOptions<RootParams>['config']> = {
+  screens: {
+    SignIn: 'sign-in',
+    SignUp: 'sign-up',
+    ResetPassword: 'reset-password',
+    AcceptInvite: 'invite',
+    WorkspacePicker: 'workspaces',
+    CreateWorkspace: 'workspaces/new',
+    Tabs: {
+      screens: {
+        Calendar: 'calendar',
+        Feed: 'feed',
+        Library: 'library',
+        Accounts: 'accounts',
+        Settings: 'settings',
+      },
+    },
+    Editor: {
+      path: 'editor',
+      parse: {mediaIds: (ids: string) => ids.split(',')},
+      stringify: {mediaIds: (ids: string[]) => ids.join(',')},
+    },
+    ManualPost: 'manual/:postId',
+    Connect: 'connect',
+    Connected: 'connected',
+    MediaPreview: 'media/:mediaId',
+  },
+};
+
+type LinkState = NonNullable<ReturnType<typeof getStateFromPath>>;
+
+/** The routes that a path names, if they exist at this stage. */
+export function resolveLink(path: string, stage: Stage): LinkState | undefined {
+  const state = getStateFromPath(path, linkConfig);
+  const names: readonly string[] = stageRoutes[stage];
+  return state?.routes.every(({name}) => names.includes(name))
+    ? state
+    : undefined;
+}
+
+export function createLinking(stage: Stage): LinkingOptions<RootParams> {
+  const [home] = stageRoutes[stage];
+  return {
+    prefixes: ['ninefold://'],
+    config: linkConfig,
+    getPathFromState: (state, config) =>
+      browserBase + getPathFromState(state, config),
+    getStateFromPath: address => {
+      const path = address.startsWith(browserBase)
+        ? address.slice(browserBase.length)
+        : address;
+      const state = resolveLink(path, stage);
+      if (state) {
+        return state.routes[0]?.name === home
+          ? state
+          : {routes: [{name: home}, ...state.routes]};
+      }
+      if (resolveLink(path, 'inWorkspace')) {
+        openLink(path);
+      }
+      return undefined;
+    },
+    // Home is there already in an open app, so a link adds its screen and closes none.
+    getActionFromState: (state, config) =>
+      getActionFromState({routes: state.routes.slice(-1)}, config),
+  };
+}

@@ -1,0 +1,86 @@
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {colors, radius, shadows, space} from '../../../styles/theme';
+import {IconButton, Text} from '../../ui';
+import {DayAgenda} from './DayAgenda';
+import {DayGrid} from './DayGrid';
+import {EmptyCalendar} from './EmptyCalendar';
+import {periodTitle} from './period';
+import {PeriodControls} from './PeriodControls';
+import {PhoneDay} from './PhoneDay';
+import {usePlan} from './plan';
+import {UndatedDrafts} from './UndatedDrafts';
+import type {CalendarPosts} from './useCalendarPosts';
+
+const createButtonSize = 56;
+
+type PhoneCalendarProps = Pick<CalendarPosts, 'undated' | 'emptiness'>;
+
+export function PhoneCalendar({
+  undated,
+  emptiness,
+}: PhoneCalendarProps): ReactElement {
+  const {t} = useTranslation();
+  const {view, chosenDay, create} = usePlan();
+  return (
+    <>
+      <ScrollView>
+        {emptiness === 'workspace' && <EmptyCalendar firstPost />}
+        <View style={styles.period}>
+          <View style={styles.bar}>
+            <Text
+              variant="heading"
+              role="heading"
+              aria-level={2}
+              style={styles.title}>
+              {periodTitle(chosenDay, view)}
+            </Text>
+            <PeriodControls />
+          </View>
+          <DayGrid cell={PhoneDay} />
+        </View>
+        {emptiness === 'period' && <EmptyCalendar />}
+        <View style={styles.agenda}>
+          <DayAgenda />
+          <UndatedDrafts drafts={undated} />
+        </View>
+      </ScrollView>
+      <IconButton
+        icon={faPlus}
+        color="inverse"
+        label={t('common.createPost')}
+        onPress={create}
+        style={styles.create}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  period: {
+    paddingHorizontal: space.sm,
+    paddingBottom: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  bar: {flexDirection: 'row', alignItems: 'center', paddingLeft: space.sm},
+  title: {flex: 1},
+  agenda: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: createButtonSize + space.xxl,
+  },
+  create: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    width: createButtonSize,
+    height: createButtonSize,
+    borderRadius: radius.dialog,
+    backgroundColor: colors.action,
+    boxShadow: shadows.raised,
+  },
+});

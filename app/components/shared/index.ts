@@ -1,0 +1,12 @@
+export {AccountBadge} from './AccountBadge';
+export {AccountChips} from './AccountChips';
+export {accountLabel, NetworkIcon, networkIcons} from './NetworkIcon';
+export {OfflineStrip} from './OfflineStrip';
+export {PostCard} from './PostCard';
+export {statusLook, StatusPill} from './StatusPill';
+export {SyncNotices} from './SyncNotices';
+export {PostThumbnail, Thumbnail} from './Thumbnail';
+export {useNow} from './useNow';
+export {useOpenPost, usePostButton} from './usePostButton';
+export {useTimeFormat} from './useTimeFormat';
+export {WaitingLabel} from './WaitingLabel';
