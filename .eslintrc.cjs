@@ -36,6 +36,9 @@ const serverSubjects = [
 module.exports = {
   root: true,
   extends: '@react-native',
+  parserOptions: {
+    babelOptions: {configFile: require.resolve('./app/babel.config.js')},
+  },
   ignorePatterns: ['dist', '.data', 'app/android', 'app/ios', 'test-results'],
   rules: {
     'no-void': ['error', {allowAsStatement: true}],
@@ -60,7 +63,10 @@ module.exports = {
           'error',
           {name: 'TextDecoder', message: hermes},
           {name: 'structuredClone', message: hermes},
-          {name: 'URL', message: "React Native's URL neither checks nor parses."},
+          {
+            name: 'URL',
+            message: "React Native's URL neither checks nor parses.",
+          },
         ],
         'no-restricted-properties': [
           'error',

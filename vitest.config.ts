@@ -3,6 +3,7 @@ import {defineConfig} from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['test/{core,server,contract}/**/*.test.ts'],
+    globalSetup: 'test/support/requirePostgres.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 20_000}},

@@ -5,8 +5,14 @@ import {migrateDatabase} from './db/migrate';
 import {createApp} from './http/createApp';
 import {startLiveChannel} from './live/liveChannel';
 import {startWorker, type WorkerOptions} from './jobs/worker';
+import {BROWSER_APP_DIR} from './paths';
 import {createServices, type Services} from './services';
 import type {Settings} from './settings';
+
+export interface ServerOptions {
+  worker?: WorkerOptions;
+  browserAppDir?: string;
+}
 
 export interface RunningServer {
   services: Services;
@@ -21,14 +27,17 @@ const KEEP_ALIVE_MS = 65_000;
 
 export async function startServer(
   settings: Settings,
-  workerOptions: WorkerOptions = {},
+  {
+    worker: workerOptions = {},
+    browserAppDir = BROWSER_APP_DIR,
+  }: ServerOptions = {},
 ): Promise<RunningServer> {
   const services = createServices(settings);
   await migrateDatabase(services.db);
   const worker = await startWorker(services, workerOptions);
   const http = createServer(
     {requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_MS},
-    createApp(services, worker),
+    createApp(services, worker, browserAppDir),
   );
   const live = await startLiveChannel(services, http);
   await once(http.listen(settings.PORT, settings.HOST), 'listening');

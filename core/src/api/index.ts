@@ -3,3 +3,4 @@ export * from './endpoints';
 export * from './errors';
 export * from './fields';
 export * from './live';
+export * from './wire';

@@ -1,22 +1,21 @@
 import {join} from 'node:path';
 import express, {Router} from 'express';
-import {BROWSER_APP_DIR} from '../paths';
 
-export function browserApp(): Router {
+export function browserApp(folder: string): Router {
   const router = Router({strict: true});
   router.get(['/', '/app'], (_request, response) => response.redirect('/app/'));
   router.use(
     '/app/assets',
-    express.static(join(BROWSER_APP_DIR, 'assets'), {
+    express.static(join(folder, 'assets'), {
       immutable: true,
       maxAge: '1y',
       fallthrough: false,
     }),
   );
-  router.use('/app', express.static(BROWSER_APP_DIR));
+  router.use('/app', express.static(folder));
   // Every other address under /app/ is one of the app's own screens.
   router.get('/app/{*screen}', (_request, response) =>
-    response.sendFile('index.html', {root: BROWSER_APP_DIR}),
+    response.sendFile('index.html', {root: folder}),
   );
   return router;
 }

@@ -27,7 +27,11 @@ export const routes: Route[] = [
   ...notificationRoutes,
 ];
 
-export function createApp(services: Services, worker: RunningWorker): Express {
+export function createApp(
+  services: Services,
+  worker: RunningWorker,
+  browserAppDir: string,
+): Express {
   const {settings, log} = services;
   const app = express();
   app.set('trust proxy', settings.TRUST_PROXY);
@@ -48,7 +52,7 @@ export function createApp(services: Services, worker: RunningWorker): Express {
   for (const addRoute of routes) {
     addRoute(app, services);
   }
-  app.use(browserApp());
+  app.use(browserApp(browserAppDir));
 
   app.use((_request, _response, next) => next(notFound('address')));
   app.use(answerErrors(log));

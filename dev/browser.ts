@@ -1,0 +1,37 @@
+import {execFile} from 'node:child_process';
+import {existsSync} from 'node:fs';
+import {mkdtemp} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {delimiter, join, resolve} from 'node:path';
+import {promisify} from 'node:util';
+
+export type BrowserEntry = 'production' | 'dev';
+
+/** Builds the browser app into a new folder, which the caller removes. */
+export async function buildBrowserApp(entry: BrowserEntry): Promise<string> {
+  const folder = await mkdtemp(join(tmpdir(), 'ninefold-app-'));
+  await promisify(execFile)('npx', ['vite', 'build', '--outDir', folder], {
+    cwd: resolve(import.meta.dirname, entry === 'dev' ? '.' : '../app'),
+  });
+  return folder;
+}
+
+export function findChromium(): string {
+  const onPath = ['chromium', 'chromium-browser', 'google-chrome'].flatMap(
+    name =>
+      (process.env.PATH ?? '')
+        .split(delimiter)
+        .map(folder => join(folder, name)),
+  );
+  const onMac = ['Chromium', 'Google Chrome'].map(
+    name => `/Applications/${name}.app/Contents/MacOS/${name}`,
+  );
+  const found =
+    process.env.CHROMIUM_PATH ?? [...onPath, ...onMac].find(existsSync);
+  if (!found) {
+    throw new Error(
+      'Chromium was not found. Install it, or set CHROMIUM_PATH.',
+    );
+  }
+  return found;
+}

@@ -1,0 +1,3 @@
+import type {FakeHandlers} from './data';
+
+export const handPostingHandlers: FakeHandlers = {};
