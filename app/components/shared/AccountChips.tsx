@@ -11,6 +11,7 @@ interface AccountChipsProps {
   /** Adds an "All" chip, which is on while no account is. */
   onPressAll?: () => void;
   multiple?: boolean;
+  wrap?: boolean;
 }
 
 export function AccountChips({
@@ -19,10 +20,11 @@ export function AccountChips({
   onPress,
   onPressAll,
   multiple,
+  wrap,
 }: AccountChipsProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <ChipRow label={t('common.account.group')}>
+    <ChipRow label={t('common.account.group')} wrap={wrap}>
       {onPressAll && (
         <Chip
           label={t('common.account.all')}

@@ -50,21 +50,23 @@ export function Chip({
 interface ChipRowProps {
   /** Names the group for screen readers. */
   label: string;
+  /** Keeps every chip in view on a phone too. */
+  wrap?: boolean;
   children: ReactNode;
 }
 
 /** Scrolls to the screen's edges on a phone, and wraps where there is a mouse. */
-export function ChipRow({label, children}: ChipRowProps): ReactElement {
-  const {wide} = useLayout();
+export function ChipRow({label, wrap, children}: ChipRowProps): ReactElement {
+  const wraps = useLayout().wide || wrap;
   const chips = (
     <View
       role="group"
       aria-label={label}
-      style={[styles.row, wide ? styles.wrapped : styles.inset]}>
+      style={[styles.row, wraps ? styles.wrapped : styles.inset]}>
       {children}
     </View>
   );
-  return wide ? (
+  return wraps ? (
     chips
   ) : (
     <ScrollView

@@ -12,7 +12,7 @@ export {Icon, type IconDefinition} from './Icon';
 export {IconButton} from './IconButton';
 export {LoadingState} from './LoadingState';
 export {Mark} from './Mark';
-export {useConfirm, useToast} from './overlays/context';
+export {useConfirm, useToast, type Question} from './overlays/context';
 export {Dialog} from './overlays/Dialog';
 export {ModalFrame, ModalRouteContext} from './overlays/ModalFrame';
 export {Overlays} from './overlays/Overlays';

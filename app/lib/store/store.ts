@@ -17,6 +17,7 @@ import {outboxSlice} from './outbox';
 import {ownedByUser, storedStateOpened} from './ownedByUser';
 import {postsSlice, storedPosts} from './posts';
 import {sessionSlice} from './session';
+import {unsavedSlice} from './unsaved';
 
 const reducers = {
   session: sessionSlice.reducer,
@@ -26,6 +27,7 @@ const reducers = {
   media: ownedByUser(mediaSlice.reducer),
   outbox: ownedByUser(outboxSlice.reducer),
   notices: ownedByUser(noticesSlice.reducer),
+  unsaved: ownedByUser(unsavedSlice.reducer),
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;
@@ -42,6 +44,7 @@ const stored: Partial<Record<keyof RootState, Storing>> = {
   session: {},
   directory: {},
   notices: {},
+  unsaved: {},
   posts: {
     blacklist: ['removed'],
     transforms: [storedPosts],

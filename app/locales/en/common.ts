@@ -43,6 +43,7 @@ export const common = {
   },
   status: {
     draft: 'Draft',
+    scheduled: 'Scheduled',
     auto: 'Auto',
     notify: 'Notify',
     publishing: 'Publishing',

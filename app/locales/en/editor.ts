@@ -5,7 +5,8 @@ export const editor = {
   postNow: 'Post now',
   gone: {
     title: 'This post is gone',
-    message: 'It was deleted, or it belongs to another workspace.',
+    message:
+      'It was deleted, or it is in a workspace that you are not part of.',
   },
   accounts: {
     label: 'Accounts',
@@ -63,25 +64,24 @@ export const editor = {
     changed: 'You now see the new version.',
     changedAround: 'Your own changes are kept, and the rest is up to date.',
     changedUnder: 'Saving puts your {{fields}} in place of theirs.',
+    overwrote: 'Your save put your {{fields}} in place of theirs.',
     useTheirs: 'Use theirs',
-    tooLate: 'It can no longer be edited. What you typed is still here.',
+    locked: 'It can no longer be edited. What you typed is still here.',
     deleted: 'It has been deleted. What you typed is still here.',
     keepAsDraft: 'Save as a new draft',
     restored: 'Your unsaved changes are back.',
     offline:
-      'Waiting for connection. You can save and schedule, but Post now needs a connection.',
+      'You are offline. You can save and schedule, but Post now needs a connection.',
     queuedNew:
       'This post is saved on this device. Nothing goes out until it has been sent.',
     queuedEdit:
       'Until your change has been sent, the post is still scheduled as it was.',
-    notified: 'This post is waiting to be posted by hand.',
-    postIt: 'Post it',
   },
   field: {
-    accountIds: 'account',
+    accountId: 'account',
     mediaIds: 'media',
     caption: 'caption',
-    when: 'time',
+    scheduledAt: 'time',
     byHand: 'choice of posting by hand',
     note: 'note',
   },
@@ -108,12 +108,16 @@ export const editor = {
   },
   done: {
     draft: 'Draft saved',
-    scheduled: 'Scheduled for {{when}}',
+    scheduled: 'Scheduled for {{day}} at {{time}}',
     saved: 'Changes saved',
     queued: 'Saved on this device. Waiting for connection',
     queuedChange:
       'Waiting for connection. The post is still scheduled as it was',
+    slow: 'The server is taking too long. This is saved on your device, and will be tried again',
+    notPosted:
+      'The post is saved, but Post now did not get through. {{reason}}',
     posting: 'On its way',
     deleted: 'Post deleted',
+    notDeleted: 'Not deleted. {{reason}}',
   },
 } as const;

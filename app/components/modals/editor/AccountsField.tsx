@@ -1,0 +1,63 @@
+import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {selectAccounts, selectIsOwner} from '../../../lib/store/directory';
+import {useAppSelector} from '../../../lib/store/hooks';
+import {AccountChips} from '../../shared';
+import {Banner, Section} from '../../ui';
+
+interface AccountsFieldProps {
+  accountIds: string[];
+  /** A saved post has one account; a new one may go to several. */
+  multiple: boolean;
+  error?: string;
+  onChange: (accountIds: string[]) => void;
+}
+
+export function AccountsField({
+  accountIds,
+  multiple,
+  error,
+  onChange,
+}: AccountsFieldProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const accounts = useAppSelector(selectAccounts);
+  const isOwner = useAppSelector(selectIsOwner);
+  const toggled = (id: string): string[] =>
+    accountIds.includes(id)
+      ? accountIds.filter(other => other !== id)
+      : [...accountIds, id];
+
+  return (
+    <Section
+      label={t(multiple ? 'editor.accounts.label' : 'editor.accounts.single')}
+      error={error}>
+      {accounts.length > 0 ? (
+        <AccountChips
+          accounts={accounts}
+          selectedIds={accountIds}
+          multiple={multiple}
+          wrap
+          onPress={id => onChange(multiple ? toggled(id) : [id])}
+        />
+      ) : (
+        <Banner
+          icon={faLink}
+          message={t(
+            isOwner ? 'editor.accounts.none' : 'editor.accounts.noneForMember',
+          )}
+          action={
+            isOwner
+              ? {
+                  label: t('editor.accounts.connect'),
+                  onPress: () => navigation.navigate('Connect'),
+                }
+              : undefined
+          }
+        />
+      )}
+    </Section>
+  );
+}

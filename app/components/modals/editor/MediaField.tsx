@@ -1,0 +1,148 @@
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {networkLimits, type MediaItem, type Network} from '@ninefold/core';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {colors, radius, space} from '../../../styles/theme';
+import {Icon, Section, Text, Touchable} from '../../ui';
+import {CropDialog} from '../crop/CropDialog';
+import {MediaPicker} from '../media-picker/MediaPicker';
+import {MediaFindings} from './MediaFindings';
+import type {Finding} from './review';
+import {Slide, SlideRow, slideSize} from './Slide';
+import {SlideTools} from './SlideTools';
+
+interface MediaFieldProps {
+  mediaIds: string[];
+  slides: (MediaItem | undefined)[];
+  networks: Network[];
+  findings: Finding[];
+  onChange: (mediaIds: string[]) => void;
+  onPostByHand: () => void;
+}
+
+export function MediaField({
+  mediaIds,
+  slides,
+  networks,
+  findings,
+  onChange,
+  onPostByHand,
+}: MediaFieldProps): ReactElement {
+  const {t} = useTranslation();
+  const [chosen, setChosen] = useState(-1);
+  const [isPicking, setPicking] = useState(false);
+  const [cropping, setCropping] = useState<number | null>(null);
+  const chosenId = mediaIds[chosen];
+  const others = mediaIds.filter((_, index) => index !== chosen);
+  const items = slides.filter(slide => slide !== undefined);
+  const canCrop =
+    items.length === slides.length && slides[chosen]?.type === 'photo';
+  const limits = networks.map(network => networkLimits[network]);
+  const tally = t(
+    limits.some(({needsMedia}) => needsMedia)
+      ? 'editor.media.carousel'
+      : 'editor.media.photos',
+    {
+      count: mediaIds.length,
+      max: Math.min(...limits.map(({maxSlides}) => maxSlides)),
+    },
+  );
+
+  function finish(ids: string[]): void {
+    onChange(ids);
+    setPicking(false);
+    setCropping(null);
+  }
+
+  return (
+    <Section
+      label={t('editor.media.label')}
+      aside={mediaIds.length > 1 ? tally : undefined}
+      hint={
+        mediaIds.length > 0 && !chosenId && findings.length === 0
+          ? t('editor.media.arrange')
+          : undefined
+      }>
+      <SlideRow>
+        {slides.map((item, index) => {
+          const flag = findings.some(({slide}) => slide === index)
+            ? 'warningLine'
+            : undefined;
+          return (
+            <Touchable
+              key={index}
+              aria-label={t('editor.media.slide', {number: index + 1})}
+              aria-expanded={index === chosen}
+              onPress={() => setChosen(index === chosen ? -1 : index)}
+              style={styles.slide}>
+              <Slide
+                item={item}
+                number={index + 1}
+                outline={index === chosen ? 'action' : flag}
+              />
+            </Touchable>
+          );
+        })}
+        <Touchable
+          onPress={() => setPicking(true)}
+          style={[slideSize, styles.add]}>
+          <Icon icon={faPlus} size={20} color="action" />
+          <Text variant="tiny" color="action" centered>
+            {t('editor.media.add')}
+          </Text>
+        </Touchable>
+      </SlideRow>
+      {chosenId !== undefined && (
+        <SlideTools
+          index={chosen}
+          count={mediaIds.length}
+          onMove={to => {
+            onChange([...others.slice(0, to), chosenId, ...others.slice(to)]);
+            setChosen(to);
+          }}
+          onCrop={canCrop ? () => setCropping(chosen) : undefined}
+          onRemove={() => {
+            onChange(others);
+            setChosen(-1);
+          }}
+        />
+      )}
+      <MediaFindings
+        findings={findings}
+        onCrop={slide =>
+          setCropping(slide ?? items.findIndex(({type}) => type === 'photo'))
+        }
+        onPostByHand={onPostByHand}
+      />
+      {isPicking && (
+        <MediaPicker
+          selectedIds={mediaIds}
+          onDone={finish}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      {cropping !== null && (
+        <CropDialog
+          items={items}
+          index={cropping}
+          onDone={finish}
+          onClose={() => setCropping(null)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  slide: {borderRadius: radius.control, outlineOffset: 2},
+  add: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.faint,
+  },
+});

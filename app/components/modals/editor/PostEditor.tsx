@@ -1,0 +1,110 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {selectIsOnline} from '../../../lib/store/connection';
+import {useAppSelector} from '../../../lib/store/hooks';
+import type {ShownPost} from '../../../lib/store/shownPosts';
+import {Button, ModalFrame, type ButtonProps} from '../../ui';
+import {PostOutcome} from '../outcome/PostOutcome';
+import type {TooLate} from './ChangedElsewhere';
+import {DeleteButton} from './DeleteButton';
+import {EditorFields} from './EditorFields';
+import {EditorNotices} from './EditorNotices';
+import type {Intent} from './review';
+import type {FormState} from './usePostForm';
+import {useReview} from './useReview';
+import {useSaving} from './useSaving';
+
+interface PostEditorProps {
+  post?: ShownPost;
+  tooLate?: TooLate;
+  state: FormState;
+  onConflict: () => void;
+}
+
+export function PostEditor({
+  post,
+  tooLate,
+  state,
+  onConflict,
+}: PostEditorProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useAppSelector(selectIsOnline);
+  // Edits that came too late for their post are saved as a new one.
+  const edited = tooLate ? undefined : post;
+  const review = useReview(state, edited);
+  const saving = useSaving(state, review.subject, edited);
+  useEffect(() => {
+    if (saving.error?.status === 409 || saving.error?.status === 404) {
+      onConflict();
+    }
+  }, [saving.error, onConflict]);
+
+  const doing = (intent: Intent): Pick<ButtonProps, 'busy' | 'onPress'> => ({
+    busy: saving.busyWith === intent,
+    onPress: () => review.allows(intent) && saving.save(intent),
+  });
+  const isTooLong = review.findings.some(({code}) => code === 'captionTooLong');
+  const staysNotified =
+    edited?.status === 'notified' && review.subject.keepsTime;
+  const outcome = edited && edited.version > 0 && <PostOutcome post={edited} />;
+  const outcomeLeads =
+    Boolean(edited?.errorMessage) ||
+    edited?.status === 'notified' ||
+    edited?.status === 'skipped';
+
+  return (
+    <ModalFrame
+      title={t(post ? 'editor.title.edit' : 'editor.title.new')}
+      subtitle={edited && t(`common.status.${edited.status}`)}
+      onClose={navigation.goBack}
+      scrollRef={review.scrollRef}
+      actions={
+        !tooLate && (
+          <Button
+            variant="link"
+            label={t('editor.saveDraft')}
+            {...doing('draft')}
+          />
+        )
+      }
+      notices={
+        <EditorNotices
+          post={post}
+          tooLate={tooLate}
+          state={state}
+          saving={saving}
+        />
+      }
+      footer={
+        tooLate ? (
+          <Button
+            grow
+            label={t('editor.notice.keepAsDraft')}
+            {...doing('draft')}
+          />
+        ) : (
+          <>
+            {post && <DeleteButton post={post} onLeave={saving.leave} />}
+            <Button
+              variant="secondary"
+              label={t('editor.postNow')}
+              disabled={isTooLong || !isOnline}
+              {...doing('now')}
+            />
+            <Button
+              grow
+              label={t(staysNotified ? 'common.save' : 'editor.schedule')}
+              disabled={isTooLong}
+              {...doing('schedule')}
+            />
+          </>
+        )
+      }>
+      {outcomeLeads && outcome}
+      <EditorFields postId={edited?.id} state={state} review={review} />
+      {!outcomeLeads && outcome}
+    </ModalFrame>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  isFarEnoughAhead,
+  MIN_LEAD_MINUTES,
+  MINUTE_MS,
+  toInstant,
+  toWallTime,
+  type EditableField,
+  type Post,
+  type PostFields,
+  type SocialAccount,
+  type WallTime,
+  type Workspace,
+} from '@ninefold/core';
+import * as z from 'zod';
+import type {EditorParams} from '../../../types/navigation';
+import type {PostEdits, PostForm} from '../../../types/postForm';
+
+type FormField = keyof PostForm;
+
+export const formFieldOf: Record<EditableField, FormField> = {
+  accountId: 'accountIds',
+  mediaIds: 'mediaIds',
+  caption: 'caption',
+  scheduledAt: 'when',
+  byHand: 'byHand',
+  note: 'note',
+};
+
+const quarterHourMs = 15 * MINUTE_MS;
+
+/** A tapped day or slot. Today's moves on to a time that leaves a while to write. */
+export function suggestedTime(
+  day: string,
+  wanted: string | undefined,
+  {timezone, defaultPostingTime}: Workspace,
+  now: number,
+): WallTime {
+  const when = {day, time: wanted ?? defaultPostingTime};
+  const instant = toInstant(when, timezone);
+  if (
+    day !== toWallTime(now, timezone).day ||
+    !instant ||
+    isFarEnoughAhead(instant, now)
+  ) {
+    return when;
+  }
+  const soonest = now + MIN_LEAD_MINUTES * MINUTE_MS + quarterHourMs;
+  return toWallTime(
+    Math.ceil(soonest / quarterHourMs) * quarterHourMs,
+    timezone,
+  );
+}
+
+/** The parameters may come from a link, so what makes no sense is left out. */
+export function newForm(
+  params: EditorParams,
+  accounts: SocialAccount[],
+  workspace: Workspace,
+  now: number,
+): PostForm {
+  const day = z.iso.date().safeParse(params.day).data;
+  const time = z.iso.time({precision: -1}).safeParse(params.time).data;
+  return {
+    accountIds: accounts
+      .map(({id}) => id)
+      .filter(id => id === params.accountId || accounts.length === 1),
+    mediaIds: params.mediaIds ?? [],
+    caption: '',
+    when: day ? suggestedTime(day, time, workspace, now) : null,
+    byHand: false,
+    note: '',
+  };
+}
+
+export function formOf(
+  {accountId, mediaIds, caption, scheduledAt, byHand, note}: Post,
+  timezone: string,
+): PostForm {
+  const when = scheduledAt ? toWallTime(scheduledAt, timezone) : null;
+  return {accountIds: [accountId], mediaIds, caption, when, byHand, note};
+}
+
+/** The fields that `edits` gives and that `form` holds otherwise. */
+export function differences(form: PostForm, edits: PostEdits): FormField[] {
+  return (Object.keys(edits) as FormField[]).filter(
+    field => JSON.stringify(edits[field]) !== JSON.stringify(form[field]),
+  );
+}
+
+export function only(edits: PostEdits, fields: FormField[]): PostEdits {
+  return Object.fromEntries(fields.map(field => [field, edits[field]]));
+}
+
+export function toFields(
+  {accountIds, when, ...rest}: PostEdits,
+  timezone: string,
+): Partial<PostFields> {
+  return {
+    ...rest,
+    ...(accountIds && {accountId: accountIds[0]}),
+    ...(when !== undefined && {scheduledAt: when && toInstant(when, timezone)}),
+  };
+}

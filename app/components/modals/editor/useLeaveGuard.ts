@@ -1,0 +1,39 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from '../../ui';
+
+/** Asks before unsaved edits are lost, however the editor is left. Returns the way out after a save. */
+export function useLeaveGuard(
+  hasUnsaved: boolean,
+  discard: () => void,
+): () => void {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isSaved = useRef(false);
+
+  usePreventRemove(hasUnsaved, async ({data}) => {
+    const mayLeave =
+      isSaved.current ||
+      (await confirm({
+        title: t('editor.leave.title'),
+        message: t('editor.leave.message'),
+        confirmLabel: t('editor.leave.confirm'),
+        cancelLabel: t('editor.leave.cancel'),
+        destructive: true,
+      }));
+    if (mayLeave) {
+      navigation.dispatch(data.action);
+      discard();
+    }
+  });
+
+  return () => {
+    isSaved.current = true;
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+    discard();
+  };
+}

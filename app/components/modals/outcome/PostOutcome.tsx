@@ -1,0 +1,5 @@
+import type {Post} from '@ninefold/core';
+
+export function PostOutcome(_props: {post: Post}): null {
+  return null;
+}
