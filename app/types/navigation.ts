@@ -34,8 +34,8 @@ export type RootParams = {
   Editor: EditorParams | undefined;
   ManualPost: {postId: string};
   Connect: {accountId?: string} | undefined;
-  /** The query with which a network's sign-in came back. */
-  Connected: Record<string, string | undefined> | undefined;
+  /** `ticket` is what a network's sign-in came back with. */
+  Connected: {ticket?: string} | undefined;
   MediaPreview: {mediaId: string};
 };
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {faAt} from '@fortawesome/free-solid-svg-icons/faAt';
 import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
 import {networkLimits, type NetworkSetUp} from '@ninefold/core';
-import {networkIcons} from '../../shared/NetworkIcon';
+import {networkIcons} from '../../shared';
 import {Card, Divider, Pill, Row, Section} from '../../ui';
 
 export type TypedWay = 'handle' | 'token';

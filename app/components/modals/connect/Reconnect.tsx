@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {networkLimits, type SocialAccount} from '@ninefold/core';
 import {AccountIdentity} from '../../screens/accounts/AccountIdentity';
 import {useMayReconnect} from '../../screens/accounts/useMayReconnect';
-import {networkIcons} from '../../shared/NetworkIcon';
+import {networkIcons} from '../../shared';
 import {Button, Card, InlineError, ModalFrame, Text} from '../../ui';
 import {SignInFrame} from './SignInFrame';
 import {TokenForm} from './TokenForm';

@@ -8,7 +8,7 @@ import {expiresSoon, type SocialAccount} from '@ninefold/core';
 import {selectIsOwner, selectMembers} from '../../../lib/store/directory';
 import {useAppSelector} from '../../../lib/store/hooks';
 import {radius, space, touchSize} from '../../../styles/theme';
-import {accountLabel} from '../../shared/NetworkIcon';
+import {accountLabel} from '../../shared';
 import {Card, Divider, Icon, IconButton, Text, Touchable} from '../../ui';
 import {AccountIdentity} from './AccountIdentity';
 import {ApproversDialog} from './ApproversDialog';

@@ -5,7 +5,7 @@ import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type {SocialAccount} from '@ninefold/core';
 import {space} from '../../../styles/theme';
-import {NetworkIcon} from '../../shared/NetworkIcon';
+import {NetworkIcon} from '../../shared';
 import {Avatar, Pill, Text} from '../../ui';
 
 const statusLooks = {

@@ -1,6 +1,35 @@
 import type {ReactElement} from 'react';
-import {LoadingState} from '../../ui';
+import {useTranslation} from 'react-i18next';
+import type {TabScreenProps} from '../../../types/navigation';
+import {OfflineStrip} from '../../shared';
+import {Screen, Segmented} from '../../ui';
+import {AccountList} from './AccountList';
 
-export function AccountsScreen(): ReactElement {
-  return <LoadingState />;
+const views = ['accounts', 'team'] as const;
+
+export function AccountsScreen({
+  route,
+  navigation,
+}: TabScreenProps<'Accounts'>): ReactElement {
+  const {t} = useTranslation();
+  const view = route.params?.view === 'team' ? 'team' : 'accounts';
+  return (
+    <Screen
+      scroll
+      title={t(`accounts.views.${view}`)}
+      notices={<OfflineStrip />}
+      actions={
+        <Segmented
+          label={t('accounts.views.label')}
+          options={views.map(value => ({
+            value,
+            label: t(`accounts.views.${value}`),
+          }))}
+          value={view}
+          onChange={value => navigation.setParams({view: value})}
+        />
+      }>
+      {view === 'accounts' && <AccountList />}
+    </Screen>
+  );
 }

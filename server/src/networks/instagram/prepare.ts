@@ -11,6 +11,7 @@ import {
   faulted,
   mapResult,
   succeeded,
+  type Fault,
   type NetworkResult,
 } from '../result';
 import {
@@ -122,33 +123,49 @@ async function assemble(
   return mapResult(created, containerId => ({...notes, containerId}));
 }
 
+const ALREADY_PUBLISHED: Fault = {
+  action: 'fail',
+  suggestsLive: true,
+  code: 'already_published',
+  message:
+    'Instagram says that this post is already live. Look at the profile before trying again.',
+};
+
 export async function prepare(
   graph: Graph,
   access: AccountAccess,
   content: PostContent,
   prepared: Prepared | null,
 ): Promise<NetworkResult<Preparation>> {
-  const begun = prepared
-    ? succeeded(readNotes(prepared))
+  const stored = prepared && readNotes(prepared);
+  // Containers made in this step are worth keeping, so a passing fault is left for the next to meet.
+  const keepDespite = (
+    fault: Fault,
+    notes: Notes,
+  ): NetworkResult<Preparation> =>
+    notes !== stored && fault.action === 'retry' && !fault.prepareAgain
+      ? succeeded({prepared: notes, ready: false})
+      : faulted(fault);
+
+  const begun = stored
+    ? succeeded(stored)
     : await handOver(graph, access, content);
-  const notes = begun.ok
-    ? await assemble(graph, access, content.caption, begun.value)
-    : begun;
-  if (!notes.ok || !notes.value.containerId) {
-    return mapResult(notes, value => ({prepared: value, ready: false}));
+  if (!begun.ok) {
+    return begun;
   }
-  const status = await containerStatus(graph, access, notes.value.containerId);
-  if (status.ok && status.value === 'PUBLISHED') {
-    return faulted({
-      action: 'fail',
-      suggestsLive: true,
-      code: 'already_published',
-      message:
-        'Instagram says that this post is already live. Look at the profile before trying again.',
-    });
+  const assembled = await assemble(graph, access, content.caption, begun.value);
+  if (!assembled.ok) {
+    return keepDespite(assembled.fault, begun.value);
   }
-  return mapResult(status, code => ({
-    prepared: notes.value,
-    ready: code === 'FINISHED',
-  }));
+  const notes = assembled.value;
+  if (!notes.containerId) {
+    return succeeded({prepared: notes, ready: false});
+  }
+  const status = await containerStatus(graph, access, notes.containerId);
+  if (!status.ok) {
+    return keepDespite(status.fault, notes);
+  }
+  return status.value === 'PUBLISHED'
+    ? faulted(ALREADY_PUBLISHED)
+    : succeeded({prepared: notes, ready: status.value === 'FINISHED'});
 }
