@@ -102,13 +102,11 @@ export function controlsOf<
       };
     },
     accounts: () =>
-      registry
-        .accounts()
-        .map(({externalId, handle}) => ({
-          externalId,
-          handle,
-          profileUrl: `${url}/${handle}`,
-        })),
+      registry.accounts().map(({externalId, handle}) => ({
+        externalId,
+        handle,
+        profileUrl: `${url}/${handle}`,
+      })),
     published: account =>
       (account ? [registry.get(account)] : registry.accounts())
         .flatMap(owner =>

@@ -49,6 +49,7 @@ export class Faults<Call extends string, ErrorName extends string> {
     this.planned = [];
     this.mix = null;
     this.listLagMs = 0;
+    this.draws = 0;
   }
 
   next(
