@@ -73,6 +73,7 @@ CREATE TABLE "media_items" (
 	"size_bytes" integer NOT NULL,
 	"video" jsonb,
 	"label" text DEFAULT '' NOT NULL,
+	"search_label" text DEFAULT '' NOT NULL,
 	"used_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
@@ -161,6 +162,8 @@ ALTER TABLE "posts" ADD CONSTRAINT "posts_account_id_social_accounts_id_fk" FORE
 CREATE INDEX "devices_session" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "media_items_newest" ON "media_items" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "media_items_by_type" ON "media_items" USING btree ("workspace_id","type","created_at","id");--> statement-breakpoint
+CREATE INDEX "media_items_by_use" ON "media_items" USING btree ("workspace_id",least("used_count", 1),"created_at","id");--> statement-breakpoint
 CREATE INDEX "memberships_user" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "posts_of_workspace" ON "posts" USING btree ("workspace_id",coalesce("scheduled_at", 'infinity'::timestamptz),"grid_order");--> statement-breakpoint

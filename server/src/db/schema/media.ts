@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {
   doublePrecision,
   index,
@@ -29,16 +30,19 @@ export const media = pgTable(
     sizeBytes: integer().notNull(),
     video: jsonb().$type<VideoFacts>(),
     label: text().notNull().default(''),
+    /** The label without its case and accents. */
+    searchLabel: text().notNull().default(''),
     usedCount: integer().notNull().default(0),
     createdAt: instant().notNull().default(now),
   },
-  table => [
-    index('media_items_newest').on(
-      table.workspaceId,
-      table.createdAt,
-      table.id,
-    ),
+  ({workspaceId, createdAt, id, type, usedCount}) => [
+    index('media_items_newest').on(workspaceId, createdAt, id),
+    index('media_items_by_type').on(workspaceId, type, createdAt, id),
+    index('media_items_by_use').on(workspaceId, sql`least(${usedCount}, 1)`, createdAt, id),
   ],
 );
 
 export type MediaRow = typeof media.$inferSelect;
+
+/** 1 for a used item and 0 for an unused one. Filter by this: it is what the index holds. */
+export const usedFlag = sql`least(${media.usedCount}, 1)`;
