@@ -24,9 +24,9 @@ export interface EditorParams {
 }
 
 export type RootParams = {
-  SignIn: undefined;
-  SignUp: undefined;
-  ResetPassword: undefined;
+  SignIn: {email?: string} | undefined;
+  SignUp: {email?: string} | undefined;
+  ResetPassword: {email?: string} | undefined;
   AcceptInvite: {code?: string} | undefined;
   WorkspacePicker: undefined;
   CreateWorkspace: undefined;

@@ -20,6 +20,7 @@ export {PermissionExplainer} from './PermissionExplainer';
 export {Pill} from './Pill';
 export {ProgressBar} from './ProgressBar';
 export {Row} from './Row';
+export {RowList} from './RowList';
 export {Screen} from './Screen';
 export {SearchField} from './SearchField';
 export {InlineError, Section} from './Section';

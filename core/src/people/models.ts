@@ -35,3 +35,19 @@ export const membershipSchema = z.object({
   displayName: z.string(),
 });
 export type Membership = z.infer<typeof membershipSchema>;
+
+/** Its code leaves the server by mail alone. */
+export const inviteSchema = z.object({
+  id: idSchema,
+  workspaceId: idSchema,
+  email: z.string(),
+  expiresAt: instantSchema,
+  usedBy: idSchema.nullable(),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const invitePreviewSchema = z.object({
+  workspaceName: z.string(),
+  email: z.string(),
+});
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;

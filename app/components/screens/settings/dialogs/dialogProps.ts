@@ -1,0 +1,3 @@
+export interface SettingDialogProps {
+  onClose: () => void;
+}
