@@ -10,3 +10,6 @@ const runtime = createRuntime({
 });
 
 createRoot(document.getElementById('root')!).render(<App runtime={runtime} />);
+
+// Browsers offer service workers only over HTTPS and on localhost.
+void navigator.serviceWorker?.register('/app/offline.js');

@@ -11,6 +11,7 @@ import {
   type PublishMode,
   type SocialAccount,
 } from '@ninefold/core';
+import {problemText} from '../../../lib/helpers/problemText';
 import {i18n} from '../../../locales';
 import type {PostForm} from '../../../types/postForm';
 
@@ -84,7 +85,7 @@ const patientCodes: Problem['code'][] = [
 function stopping(stops: Intent[], problems: Problem[]): Finding[] {
   return problems.map(({code, field, params, slide, remedy}) => ({
     part: field,
-    message: i18n.t(`rules.${code}`, params),
+    message: problemText({code, params}),
     stops,
     patient: patientCodes.includes(code),
     code,

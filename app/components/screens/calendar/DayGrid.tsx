@@ -1,4 +1,4 @@
-import type {ComponentType, ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Calendar, type DateData} from 'react-native-calendars';
 import {formatDay} from '../../../lib/helpers/timeFormat';
@@ -14,7 +14,7 @@ export interface DayCellProps {
 }
 
 interface DayGridProps {
-  cell: ComponentType<DayCellProps>;
+  cell: (props: DayCellProps) => ReactElement | null;
 }
 
 export function DayGrid({cell}: DayGridProps): ReactElement {

@@ -1,0 +1,289 @@
+import {fromNow, MINUTE_MS} from '@ninefold/core';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
+import {App} from '../../../app/App';
+import {openLink} from '../../../app/components/navigation/navigationRef';
+import {signedIn, workspaceChosen} from '../../../app/lib/store/session';
+import {createFakeTeam} from '../support/fakeTeam';
+
+type Team = Awaited<ReturnType<typeof createFakeTeam>>;
+let team: Team;
+
+beforeEach(async () => {
+  jest.useFakeTimers({now: new Date('2027-01-13T10:00:00Z')});
+  team = await createFakeTeam();
+});
+
+const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function start(
+  link?: string,
+  options?: Parameters<Team['startDevice']>[0],
+) {
+  const device = await team.startDevice(options);
+  render(<App runtime={device.runtime} />);
+  await pass();
+  if (link) {
+    act(() => openLink(link));
+    await pass();
+  }
+  return device;
+}
+
+/** The last match is the one in front. */
+async function press(name: string | RegExp) {
+  const matches = [
+    ...screen.queryAllByLabelText(name),
+    ...screen.queryAllByText(name),
+  ];
+  fireEvent.press(matches.at(-1) ?? screen.getByText(name));
+  await pass();
+}
+
+const type = (label: string, text: string) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+const expectShown = (text: string | RegExp) =>
+  expect(screen.getByText(text)).toBeOnTheScreen();
+const expectValue = (label: string, value: string) =>
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(value);
+const saved = () => team.api.data.posts;
+const addPersonal = () =>
+  team.call('addAccount', {
+    workspaceId: team.workspaceId,
+    network: 'photo',
+    kind: 'personal',
+    handle: 'harbor.daily',
+  });
+
+describe('Calendar', () => {
+  test('filters by account, and follows a post live', async () => {
+    const post = await team.addPost();
+    await addPersonal();
+    await start();
+    const card = () => within(screen.getByTestId(`post-${post.id}`));
+    expect(card().getByText('Auto')).toBeOnTheScreen();
+    act(() => void team.changePost(post, {status: 'failed'}));
+    expect(card().getByText('Failed')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/13 January, 1 post, needs attention/),
+    ).toBeOnTheScreen();
+
+    await press('harbor.daily');
+    expect(screen.queryByTestId(`post-${post.id}`)).toBeNull();
+    expectShown('No posts scheduled');
+  });
+
+  test('a slow month shows a spinner, then a way to retry, and is never called empty', async () => {
+    await team.addPost({
+      scheduledAt: '2027-02-13T09:00:00Z',
+      caption: 'February beans',
+    });
+    await start();
+    team.api.failNext('listPosts', {delayMs: 60_000});
+    await press('Next month');
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    await pass(15_000);
+    expectShown(/taking too long/);
+    expect(screen.queryByText('No posts scheduled')).toBeNull();
+    await press('Try again');
+    expectShown('February beans');
+  });
+});
+
+describe('Post editor', () => {
+  test('makes one post for each account, in the next slot that is free on both', async () => {
+    const personal = await addPersonal();
+    await team.addPost();
+    await team.addPost({
+      accountId: personal.id,
+      scheduledAt: '2027-01-14T20:00:00Z',
+    });
+    const [first, second] = [team.addMedia().id, team.addMedia().id];
+    await start(
+      `editor?accountId=${team.account.id}&mediaIds=${first},${second}`,
+    );
+    await press('harbor.daily');
+    expectShown(/No approver, so nobody gets a push/);
+    await press('Slide 2');
+    await press('Move earlier');
+    await press('Next free slot');
+    expectValue('Date', '2027-01-15');
+    await press('Schedule');
+    expect(saved().slice(2)).toMatchObject([
+      {
+        accountId: team.account.id,
+        publishMode: 'auto',
+        status: 'scheduled',
+        mediaIds: [second, first],
+      },
+      {
+        accountId: personal.id,
+        publishMode: 'notify',
+        status: 'scheduled',
+        mediaIds: [second, first],
+      },
+    ]);
+  });
+
+  test('offers "Post by hand" for a video that Instagram would refuse', async () => {
+    const video = team.addMedia({
+      type: 'video',
+      durationSec: 10,
+      video: {codec: 'VP9', frameRate: 30, sound: null},
+    });
+    await start(`editor?day=2027-01-20&mediaIds=${video.id}`);
+    await press('Schedule');
+    expectShown(/Instagram refuses VP9/);
+    expect(saved()).toEqual([]);
+    fireEvent.press(screen.getAllByText('Post by hand')[0]!);
+    type('Note for the approver', 'Add the café song');
+    await press('Schedule');
+    expect(saved()).toMatchObject([
+      {publishMode: 'notify', byHand: true, note: 'Add the café song'},
+    ]);
+  });
+
+  test('mends a typo two minutes before the post is due', async () => {
+    const post = team.changePost(await team.addPost(), {
+      scheduledAt: fromNow(2 * MINUTE_MS),
+    });
+    await start(`editor?postId=${post.id}`);
+    type('Caption', 'Mended');
+    await press('Schedule');
+    expect(saved()).toMatchObject([
+      {caption: 'Mended', status: 'scheduled', scheduledAt: post.scheduledAt},
+    ]);
+  });
+
+  test('a change from elsewhere shows the banner, and the last write wins field by field', async () => {
+    const post = await team.addPost();
+    await start(`editor?postId=${post.id}`);
+    type('Caption', 'Mine');
+    const scheduledAt = '2027-01-20T15:00:00.000Z';
+    act(() => void team.changePost(post, {caption: 'Theirs', scheduledAt}));
+    expectShown('Saving puts your caption in place of theirs.');
+    expectValue('Time', '15:00');
+    await press('Schedule');
+    expect(saved()).toMatchObject([{caption: 'Mine', scheduledAt}]);
+  });
+
+  test('says so when a save overwrote a change that it had not heard of', async () => {
+    const post = await team.addPost();
+    await start(`editor?postId=${post.id}`);
+    saved()[0]!.caption = 'Theirs';
+    type('Caption', 'Mine');
+    await press('Schedule');
+    expectShown('Your save put your caption in place of theirs.');
+  });
+
+  test('a 409 shows the banner, and the text can be kept as a new draft', async () => {
+    const post = await team.addPost();
+    await start(`editor?postId=${post.id}`);
+    type('Caption', 'Too late');
+    team.api.failNext('updatePost', 409);
+    await press('Schedule');
+    expectShown('This post was changed elsewhere');
+    expectValue('Caption', 'Too late');
+
+    act(() => void team.changePost(post, {status: 'published'}));
+    await press('Save as a new draft');
+    expect(saved()).toMatchObject([
+      {caption: post.caption, status: 'published'},
+      {caption: 'Too late', status: 'draft'},
+    ]);
+  });
+
+  test('a slow save shows a spinner, then a retry message, and arrives once', async () => {
+    await start('editor');
+    type('Caption', 'Patience');
+    team.api.failNext('createPosts', {delayMs: 60_000});
+    await press('Save draft');
+    await press('Save draft');
+    expect(screen.getByRole('button', {busy: true})).toHaveTextContent(
+      'Save draft',
+    );
+    await pass(15_000);
+    expectShown(/taking too long.*will be tried again/);
+    await pass(10_000);
+    expect(saved()).toMatchObject([{caption: 'Patience'}]);
+  });
+
+  test('a queued Delete says that the post is still scheduled', async () => {
+    const post = await team.addPost();
+    const {setOnline} = await start(`editor?postId=${post.id}`);
+    act(() => setOnline(false));
+    await press('Delete');
+    await press('Delete');
+    expectShown(/The post is still scheduled as it was/);
+    expect(screen.getByTestId(`post-${post.id}`)).toHaveTextContent(
+      /Waiting for connection/,
+    );
+    act(() => setOnline(true));
+    await pass(10_000);
+    expect(saved()).toEqual([]);
+  });
+
+  test('asks before typed text is lost', async () => {
+    await start('editor');
+    type('Caption', 'Half a thought');
+    await press('Close');
+    await press('Keep editing');
+    expectValue('Caption', 'Half a thought');
+    await press('Close');
+    await press('Discard');
+    await press('Create post');
+    expectValue('Caption', '');
+  });
+
+  test('typed text survives a crash of the screen', async () => {
+    const {platform} = await start('editor');
+    const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const input = jest
+      .spyOn(platform as any, 'DateInput')
+      .mockImplementation(() => {
+        throw new Error('The picker broke');
+      });
+    type('Caption', 'Worth keeping');
+    expectShown('Something went wrong on this screen');
+    input.mockRestore();
+    log.mockRestore();
+    await press('Go back');
+    await press('Create post');
+    expectValue('Caption', 'Worth keeping');
+    expectShown('Your unsaved changes are back.');
+  });
+});
+
+describe('links', () => {
+  test('one opened while signed out waits for sign-in and a workspace', async () => {
+    const post = await team.addPost();
+    const {runtime} = await start(`editor?postId=${post.id}`, {
+      signedOut: true,
+    });
+    expect(screen.queryByLabelText('Caption')).toBeNull();
+    act(() => void runtime.store.dispatch(signedIn(team.session)));
+    await pass();
+    act(() => void runtime.store.dispatch(workspaceChosen(team.workspaceId)));
+    await pass();
+    expectValue('Caption', post.caption);
+  });
+
+  test('one to a post in another workspace opens that workspace', async () => {
+    const post = await team.addPost();
+    const other = await team.call('createWorkspace', {
+      name: 'Tokyo Tea',
+      timezone: 'Asia/Tokyo',
+    });
+    const {runtime} = await start();
+    act(() => void runtime.store.dispatch(workspaceChosen(other.id)));
+    act(() => openLink(`editor?postId=${post.id}`));
+    await pass();
+    expectValue('Time', '11:00');
+    expect(runtime.store.getState().session.workspaceId).toBe(team.workspaceId);
+  });
+});
