@@ -3,6 +3,8 @@ import {ApiError, type OutputOf} from '@ninefold/core';
 import type {Queryable} from '../db/database';
 import {accounts} from '../db/schema/accounts';
 import {posts} from '../db/schema/posts';
+import {importFolderOf} from '../feed/importing/thumbnails';
+import {discardFiles} from '../media/cleanUp';
 import {removePosts} from '../posts/savePosts';
 import {announceAccounts} from './announceAccounts';
 
@@ -53,5 +55,6 @@ export async function removeAccount(
     await removePosts(tx, actorId, rows.splice(0, POSTS_AT_ONCE));
   }
   await tx.delete(accounts).where(eq(accounts.id, accountId));
+  await discardFiles(tx, [importFolderOf({...account, id: accountId})]);
   await announceAccounts(tx, account.workspaceId);
 }

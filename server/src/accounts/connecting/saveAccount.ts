@@ -4,6 +4,7 @@ import type {Network} from '@ninefold/core';
 import {theRow, type Queryable} from '../../db/database';
 import {accounts, type AccountRow} from '../../db/schema/accounts';
 import {posts} from '../../db/schema/posts';
+import {queueImports} from '../../feed/importing/importPosts';
 import {addJobs} from '../../jobs/queue';
 import type {Grant, Profile} from '../../networks/network';
 import {savePost} from '../../posts/savePosts';
@@ -82,6 +83,7 @@ export async function saveAccount(
   await addJobs(tx, copyProfile, [
     {payload: {accountId: account.id, ...profile}},
   ]);
+  await queueImports(tx, [account]);
   await announceAccounts(tx, workspaceId);
   return account;
 }

@@ -26,7 +26,11 @@ export const importedPosts = pgTable(
   },
   table => [
     unique('imported_posts_once').on(table.accountId, table.externalPostId),
-    index('imported_posts_by_time').on(table.accountId, table.publishedAt, table.id),
+    index('imported_posts_by_time').on(
+      table.accountId,
+      table.publishedAt,
+      table.id,
+    ),
     index('imported_posts_by_look_alike').on(table.lookAlikeId),
   ],
 );
