@@ -4,7 +4,10 @@ import {build} from 'esbuild';
 const {dependencies} = JSON.parse(readFileSync('package.json', 'utf8'));
 
 await build({
-  entryPoints: {main: 'src/main.ts'},
+  entryPoints: {
+    main: 'src/main.ts',
+    heicThread: 'src/media/photos/heicThread.js',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

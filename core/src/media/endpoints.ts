@@ -1,7 +1,11 @@
 import * as z from 'zod';
-import type {Endpoint} from '../api/endpoint';
+import {noContent, type Endpoint} from '../api/endpoint';
 import {idSchema, listInput, listOf, pageInput, textInput} from '../api/fields';
+import {MAX_LABEL_LENGTH} from './labels';
+import {mediaFilterSchema} from './mediaFilter';
 import {mediaItemSchema} from './models';
+
+const labelInput = textInput(MAX_LABEL_LENGTH).trim();
 
 export const mediaEndpoints = {
   listMedia: {
@@ -12,6 +16,7 @@ export const mediaEndpoints = {
     input: z.object({
       workspaceId: idSchema,
       ids: listInput(idSchema).optional(),
+      ...mediaFilterSchema.shape,
       ...pageInput,
     }),
     output: listOf(mediaItemSchema),
@@ -22,8 +27,24 @@ export const mediaEndpoints = {
     method: 'POST',
     path: '/media',
     access: 'member',
-    input: z.object({workspaceId: idSchema, label: textInput(200).optional()}),
+    input: z.object({workspaceId: idSchema, label: labelInput.optional()}),
     output: mediaItemSchema,
     creates: true,
+  },
+  labelMedia: {
+    summary: "Change an item's label",
+    method: 'PATCH',
+    path: '/media/:mediaId',
+    access: 'member',
+    input: z.object({mediaId: idSchema, label: labelInput}),
+    output: mediaItemSchema,
+  },
+  deleteMedia: {
+    summary: 'Delete an item, or answer 409 with the posts that still need it',
+    method: 'DELETE',
+    path: '/media/:mediaId',
+    access: 'member',
+    input: z.object({mediaId: idSchema}),
+    output: noContent,
   },
 } satisfies Record<string, Endpoint>;

@@ -6,4 +6,5 @@ export const mediaSettings = {
     .string()
     .default('.data/media')
     .transform(path => resolve(path)),
+  WORKSPACE_STORAGE_GB: z.coerce.number().positive().default(100),
 };

@@ -1,0 +1,64 @@
+import {stat, writeFile} from 'node:fs/promises';
+import {
+  Conversion,
+  FilePathSource,
+  FilePathTarget,
+  Input,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  QTFF,
+} from 'mediabunny';
+import pLimit from 'p-limit';
+import {fileLimits} from '@ninefold/core';
+import {UnusableFile} from '../unusableFile';
+import type {Measures, Workbench} from '../workbench';
+import {refusedCodec} from './codecNames';
+import {measureVideo} from './measureVideo';
+import {posterThumbnail} from './poster';
+
+// Copying runs on the event loop in short steps, so more at once would be no faster.
+const oneAtATime = pLimit(1);
+
+/** Copies picture and sound, untouched, into an MP4 with its index first and no tags. */
+async function repack(input: Input, path: string): Promise<void> {
+  const picture = await input.getPrimaryVideoTrack();
+  const isTrimmed = ((await picture?.getFirstTimestamp()) ?? 0) < 0;
+  const conversion = await Conversion.init({
+    input,
+    output: new Output({
+      format: new Mp4OutputFormat({fastStart: 'reserve'}),
+      target: new FilePathTarget(path),
+    }),
+    tracks: 'primary',
+    // Shrinking spares the edit list that Instagram advises against. A clip that
+    // was trimmed on a phone needs its hidden first frames, so it keeps them.
+    copy: {mode: 'forced', boundaryPolicy: isTrimmed ? 'expand' : 'shrink'},
+    tags: {},
+    showWarnings: false,
+  });
+  const [lost] = conversion.discardedTracks;
+  if (lost) {
+    throw new UnusableFile(await refusedCodec(lost.track));
+  }
+  await conversion.execute();
+}
+
+export function convertVideo(paths: Workbench): Promise<Measures> {
+  return oneAtATime(async () => {
+    const input = new Input({
+      source: new FilePathSource(paths.file),
+      formats: [MP4, QTFF],
+    });
+    try {
+      const measures = await measureVideo(input);
+      await repack(input, paths.converted);
+      await writeFile(paths.thumbnail, await posterThumbnail(paths.poster));
+      const {size} = await stat(paths.converted);
+      // The room kept for the index must not put a video over the limit that it met.
+      return {...measures, sizeBytes: Math.min(size, fileLimits.videoBytes)};
+    } finally {
+      input.dispose();
+    }
+  });
+}
