@@ -5,17 +5,20 @@ import {
 } from './instagram';
 import {startMailInbox, type MailInbox} from './mail';
 import type {StandInOptions} from './network/options';
+import {startPushGateway, type PushGateway, type PushOptions} from './push';
 import {startX, type XStandIn} from './x';
 
 export interface StandInsOptions {
   instagram?: InstagramOptions;
   x?: StandInOptions;
+  push?: PushOptions;
 }
 
 export interface StandIns {
   instagram: InstagramStandIn;
   x: XStandIn;
   mail: MailInbox;
+  push: PushGateway;
   /** The server settings that point at them all. */
   env: Record<string, string>;
   close(): Promise<void>;
@@ -27,6 +30,7 @@ export async function startStandIns(
   const standIns = {
     instagram: await startInstagram(options.instagram),
     x: await startX(options.x),
+    push: await startPushGateway(options.push),
     mail: await startMailInbox(),
   };
   const all = Object.values(standIns);
