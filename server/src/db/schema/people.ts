@@ -1,4 +1,5 @@
-import {index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {isNull} from 'drizzle-orm';
+import {bigint, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid, varchar} from 'drizzle-orm/pg-core';
 import type {Role} from '@ninefold/core';
 import {instant, now} from '../columns';
 
@@ -51,3 +52,36 @@ export const memberships = pgTable(
     index('memberships_user').on(table.userId),
   ],
 );
+
+export const invites = pgTable(
+  'invites',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    workspaceId: uuid().notNull().references(() => workspaces.id, {onDelete: 'cascade'}),
+    email: text().notNull(),
+    /** Changes with each resend, so that an earlier mail's late job cannot replace the code. */
+    mailingId: uuid().notNull().defaultRandom(),
+    /** Null until the mail goes out. */
+    codeHash: text().unique('invites_code_hash_unique'),
+    expiresAt: instant().notNull(),
+    usedBy: uuid().references(() => users.id, {onDelete: 'cascade'}),
+  },
+  table => [uniqueIndex('invites_open').on(table.workspaceId, table.email).where(isNull(table.usedBy))],
+);
+
+export const resetCodes = pgTable(
+  'reset_codes',
+  {
+    userId: uuid().notNull().references(() => users.id, {onDelete: 'cascade'}),
+    codeHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  table => [primaryKey({columns: [table.userId, table.codeHash]})],
+);
+
+/** rate-limiter-flexible's own table. It inserts by position, so the order matters. */
+export const rateLimits = pgTable('rate_limits', {
+  key: varchar({length: 255}).primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({mode: 'number'}),
+});
