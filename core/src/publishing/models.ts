@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {instantSchema} from '../api/fields';
+import {idSchema, instantSchema} from '../api/fields';
 
 /** What publishing records on a post. */
 export const publishingFields = {
@@ -21,3 +21,30 @@ export const publishingDefaults = {
   attempts: 0,
   nextAttemptAt: null,
 };
+
+/** One line of a post's history. */
+export const postEventSchema = z.object({
+  id: z.number(),
+  at: instantSchema,
+  kind: z.enum([
+    'scheduled',
+    'unscheduled',
+    'warned',
+    'waiting',
+    'attemptFailed',
+    'unclear',
+    'notified',
+    'published',
+    'failed',
+    'skipped',
+  ]),
+  /** Null where the server acted by itself. */
+  actorId: idSchema.nullable(),
+  /** Null also once that person has deleted their account. */
+  actorName: z.string().nullable(),
+  /** The post's time and its reason, as they stood. */
+  scheduledAt: instantSchema.nullable(),
+  message: z.string().nullable(),
+});
+export type PostEvent = z.infer<typeof postEventSchema>;
+export type PostEventKind = PostEvent['kind'];

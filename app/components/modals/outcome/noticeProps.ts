@@ -1,0 +1,6 @@
+import type {Post, SocialAccount} from '@ninefold/core';
+
+export interface NoticeProps {
+  post: Post;
+  account: SocialAccount;
+}
