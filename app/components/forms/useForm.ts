@@ -23,7 +23,7 @@ interface FormOptions<Name extends EndpointName, Key extends string> {
 }
 
 /** Its `error` is a failure that belongs to none of the fields. */
-interface Form<Key extends string> extends RunningAction<[]> {
+export interface Form<Key extends string> extends RunningAction<[]> {
   values: Record<Key, string>;
   field(key: Key): Partial<FieldProps>;
 }

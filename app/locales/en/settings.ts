@@ -5,6 +5,8 @@ export const settings = {
     ownerEdits: 'Only the Owner changes the name and the times.',
     postingTime: 'Default posting time',
     postingTimeUse: 'New posts and “Next free slot” start from this time.',
+    rename: 'Rename workspace',
+    time: 'Time',
     switch: 'Switch workspace',
   },
   timezone: {
@@ -30,7 +32,9 @@ export const settings = {
   },
   plan: {
     title: 'Plan',
-    none: 'You have no plan.',
+    none: 'No plan yet',
+    unavailable: 'The plans could not be loaded.',
+    failed: 'The store did not complete that. Try again.',
     current: 'Current plan',
     choose: 'Choose',
     chooseNamed: 'Choose {{name}}',

@@ -6,6 +6,7 @@ import type {Queryable} from '../db/database';
 import {sessions} from '../db/schema/people';
 
 const SESSION_MS = 90 * DAY_MS;
+const RENEW_EVERY_MS = DAY_MS;
 
 export interface Caller {
   userId: string;
@@ -26,15 +27,25 @@ export async function startSession(
   return token;
 }
 
+/** Using a session keeps it alive, so that nobody who uses the app loses their pushes. */
 export async function findCaller(
   db: Queryable,
   token: string,
 ): Promise<Caller | undefined> {
-  const [caller] = await db
-    .select({userId: sessions.userId, sessionId: sessions.id})
+  const [session] = await db
+    .select()
     .from(sessions)
     .where(
       and(eq(sessions.tokenHash, hashOf(token)), gt(sessions.expiresAt, now)),
     );
-  return caller;
+  if (!session) {
+    return undefined;
+  }
+  if (session.expiresAt < fromNow(SESSION_MS - RENEW_EVERY_MS)) {
+    await db
+      .update(sessions)
+      .set({expiresAt: fromNow(SESSION_MS)})
+      .where(eq(sessions.id, session.id));
+  }
+  return {userId: session.userId, sessionId: session.id};
 }

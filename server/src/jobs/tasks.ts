@@ -5,6 +5,7 @@ import {forgetOldWrites} from '../http/idempotency';
 import {sendMail} from '../mail/queueMail';
 import {mediaTasks} from '../media/tasks';
 import {notificationTasks} from '../notifications/tasks';
+import {workspaceTasks} from '../workspaces/tasks';
 import type {Task} from './task';
 
 export const tasks: Task<never>[] = [
@@ -15,4 +16,5 @@ export const tasks: Task<never>[] = [
   ...feedTasks,
   ...mediaTasks,
   ...notificationTasks,
+  ...workspaceTasks,
 ];

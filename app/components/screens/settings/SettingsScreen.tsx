@@ -1,6 +1,33 @@
 import type {ReactElement} from 'react';
-import {LoadingState} from '../../ui';
+import {useTranslation} from 'react-i18next';
+import {useRuntime} from '../../../lib/services/useRuntime';
+import {OfflineStrip, SyncNotices} from '../../shared';
+import {Screen, Text} from '../../ui';
+import {LeavingSection} from './LeavingSection';
+import {PlanSection} from './PlanSection';
+import {WorkspaceSection} from './WorkspaceSection';
+import {YouSection} from './YouSection';
 
 export function SettingsScreen(): ReactElement {
-  return <LoadingState />;
+  const {t} = useTranslation();
+  const {billing} = useRuntime();
+  return (
+    <Screen
+      scroll
+      title={t('settings.title')}
+      notices={
+        <>
+          <OfflineStrip />
+          <SyncNotices />
+        </>
+      }>
+      <WorkspaceSection />
+      <YouSection />
+      {billing && <PlanSection billing={billing} />}
+      <LeavingSection />
+      <Text variant="small" color="quiet" centered>
+        {t('settings.credit')}
+      </Text>
+    </Screen>
+  );
 }

@@ -1,5 +1,15 @@
 import {isNull} from 'drizzle-orm';
-import {bigint, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid, varchar} from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+  varchar,
+} from 'drizzle-orm/pg-core';
 import type {Role} from '@ninefold/core';
 import {instant, now} from '../columns';
 
@@ -57,7 +67,9 @@ export const invites = pgTable(
   'invites',
   {
     id: uuid().primaryKey().defaultRandom(),
-    workspaceId: uuid().notNull().references(() => workspaces.id, {onDelete: 'cascade'}),
+    workspaceId: uuid()
+      .notNull()
+      .references(() => workspaces.id, {onDelete: 'cascade'}),
     email: text().notNull(),
     /** Changes with each resend, so that an earlier mail's late job cannot replace the code. */
     mailingId: uuid().notNull().defaultRandom(),
@@ -66,13 +78,19 @@ export const invites = pgTable(
     expiresAt: instant().notNull(),
     usedBy: uuid().references(() => users.id, {onDelete: 'cascade'}),
   },
-  table => [uniqueIndex('invites_open').on(table.workspaceId, table.email).where(isNull(table.usedBy))],
+  table => [
+    uniqueIndex('invites_open')
+      .on(table.workspaceId, table.email)
+      .where(isNull(table.usedBy)),
+  ],
 );
 
 export const resetCodes = pgTable(
   'reset_codes',
   {
-    userId: uuid().notNull().references(() => users.id, {onDelete: 'cascade'}),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
     codeHash: text().notNull(),
     expiresAt: instant().notNull(),
   },
