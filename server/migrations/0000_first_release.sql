@@ -174,7 +174,15 @@ CREATE TABLE "posts" (
 	"error_message" text,
 	"attempts" integer DEFAULT 0 NOT NULL,
 	"next_attempt_at" timestamp(3) with time zone,
+	"step" text,
+	"look_at" timestamp(3) with time zone,
+	"claim" uuid,
 	"prepared" jsonb,
+	"prepared_at" timestamp(3) with time zone,
+	"turn_at" timestamp(3) with time zone,
+	"sent_at" timestamp(3) with time zone,
+	"doubt" jsonb,
+	"faults" text[] DEFAULT '{}' NOT NULL,
 	"notified_at" timestamp(3) with time zone,
 	"claimed_by" uuid,
 	"claimed_at" timestamp(3) with time zone,
@@ -183,6 +191,22 @@ CREATE TABLE "posts" (
 	"handled_at" timestamp(3) with time zone,
 	"follow_up" text,
 	"follow_up_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "worker_heartbeats" (
+	"pool_id" text PRIMARY KEY NOT NULL,
+	"beat_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "post_events" (
+	"post_id" uuid NOT NULL,
+	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "post_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid,
+	"scheduled_at" timestamp(3) with time zone,
+	"message" text,
+	CONSTRAINT "post_events_post_id_id_pk" PRIMARY KEY("post_id","id")
 );
 --> statement-breakpoint
 ALTER TABLE "social_accounts" ADD CONSTRAINT "social_accounts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -202,6 +226,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_account_id_social_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."social_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_events" ADD CONSTRAINT "post_events_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "devices_session" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "imported_posts_by_time" ON "imported_posts" USING btree ("account_id","published_at","id");--> statement-breakpoint
 CREATE INDEX "imported_posts_by_look_alike" ON "imported_posts" USING btree ("look_alike_id");--> statement-breakpoint
@@ -215,4 +240,6 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "posts_of_workspace" ON "posts" USING btree ("workspace_id",coalesce("scheduled_at", 'infinity'::timestamptz),"grid_order");--> statement-breakpoint
 CREATE INDEX "posts_of_account" ON "posts" USING btree ("account_id",coalesce("scheduled_at", 'infinity'::timestamptz),"grid_order");--> statement-breakpoint
 CREATE INDEX "posts_by_status" ON "posts" USING btree ("workspace_id","status");--> statement-breakpoint
+CREATE INDEX "posts_by_next_step" ON "posts" USING btree ((case when "status" = 'scheduled' and "publish_mode" = 'notify' then 'notify' when "status" = 'scheduled' then coalesce("step", 'start') when "status" = 'publishing' or "step" = 'link' then "step" end),coalesce("look_at", "scheduled_at")) WHERE (case when "posts"."status" = 'scheduled' and "posts"."publish_mode" = 'notify' then 'notify' when "posts"."status" = 'scheduled' then coalesce("posts"."step", 'start') when "posts"."status" = 'publishing' or "posts"."step" = 'link' then "posts"."step" end) is not null;--> statement-breakpoint
+CREATE INDEX "posts_in_line" ON "posts" USING btree ("account_id","scheduled_at","grid_order") WHERE "posts"."publish_mode" = 'auto' and "posts"."status" in ('scheduled', 'publishing');--> statement-breakpoint
 CREATE INDEX "posts_by_media" ON "posts" USING gin ("media_ids");
