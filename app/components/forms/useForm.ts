@@ -11,8 +11,11 @@ import {
 import {asApiError} from '../../lib/api/failures';
 import {useAction, type RunningAction} from '../../lib/services/useAction';
 import {useRuntime} from '../../lib/services/useRuntime';
-import {fieldErrors} from '../modals/connect/fieldErrors';
 import type {FieldProps} from '../ui';
+import {fieldErrors} from './fieldErrors';
+
+/** The keys of every shape that an input can take. */
+type AnyKey<Input> = Input extends unknown ? keyof Input & string : never;
 
 interface FormOptions<Name extends EndpointName, Key extends string> {
   /** What each text field starts with, in the order on screen. */
@@ -31,7 +34,7 @@ export interface Form<Key extends string> extends RunningAction<[]> {
 /** A form for one endpoint, checked by that endpoint's own input before it is sent. */
 export function useForm<
   Name extends EndpointName,
-  Key extends keyof InputOf<Name> & string,
+  Key extends AnyKey<InputOf<Name>>,
 >(name: Name, {fields, given, onDone}: FormOptions<Name, Key>): Form<Key> {
   const {request} = useRuntime();
   const [values, setValues] = useState(fields);

@@ -98,8 +98,6 @@ export const accounts = {
     auto: 'Scheduled posts now publish by themselves.',
     personal: 'Choose who gets the push when it is time to post.',
     chooseApprovers: 'Choose approvers',
-    reschedule_one: 'Reschedule {{count}} failed post',
-    reschedule_other: 'Reschedule {{count}} failed posts',
   },
   gone: {
     title: 'Account not found',

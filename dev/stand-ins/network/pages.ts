@@ -1,8 +1,8 @@
+import {createHash} from 'node:crypto';
 import express, {Router, type RequestHandler} from 'express';
-import sharp from 'sharp';
+import {drawPhoto, nthArtwork} from '../../pictures/artwork';
 import type {Registry} from './registry';
 import {
-  avatarSvg,
   noticePage,
   page,
   postView,
@@ -19,11 +19,13 @@ export function publicPages(
   const router = Router();
   router.use('/cdn', express.static(mediaFolder));
   router.get('/avatars/:handle', async (request, response) => {
-    response.type('jpeg').send(
-      await sharp(Buffer.from(avatarSvg(request.params.handle)))
-        .jpeg()
-        .toBuffer(),
-    );
+    const index = createHash('sha256')
+      .update(request.params.handle)
+      .digest()
+      .readUInt16BE();
+    response
+      .type('jpeg')
+      .send(await drawPhoto({...nthArtwork(index), width: 160, height: 160}));
   });
   router.get(
     ['/:handle', site.postPath(':handle', ':postId')],

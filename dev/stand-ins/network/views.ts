@@ -1,4 +1,3 @@
-import {createHash} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {html, Html} from './html';
 import type {Account, Post, Slide} from './registry';
@@ -29,15 +28,6 @@ export function page(site: Site, title: string, content: Html): string {
         <main>${content}</main>
       </body>
     </html>`.markup;
-}
-
-export function avatarSvg(handle: string): string {
-  const hue = createHash('sha256').update(handle).digest().readUInt16BE() % 360;
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="160" height="160">
-    <rect width="160" height="160" fill="hsl(${hue},70%,86%)"/>
-    <circle cx="98" cy="64" r="26" fill="hsl(${(hue + 40) % 360},85%,62%)"/>
-    <path d="M0 112Q44 66 92 108T160 104V160H0Z" fill="hsl(${hue},48%,38%)"/>
-  </svg>`;
 }
 
 function slideView({type, file}: Slide, label: string, controls = false): Html {

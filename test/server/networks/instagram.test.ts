@@ -1,4 +1,5 @@
 import {describe, expect, test} from 'vitest';
+import {drawVideo} from '../../../dev/pictures/video';
 import {instagramForFile} from './instagramForFile';
 import {faultOf, inMs, valueOf} from './support';
 
@@ -26,6 +27,30 @@ test('keeps the order of slides that are accepted out of order', async () => {
   expect(post.published()[0]?.slides.map(({source}) => source)).toEqual(
     post.slides.map(({url}) => url),
   );
+});
+
+test('publishes a lone video, and one among photos', async () => {
+  const video = slide('video', await drawVideo({sound: 'aac'}));
+  for (const slides of [[video], [await photo(), video]]) {
+    const post = await newPost({slides});
+    const prepared = await post.ready();
+    valueOf(await post.commit(prepared));
+    expect(post.published()).toMatchObject([
+      {slides: slides.map(({type}) => ({type}))},
+    ]);
+    expect(valueOf(await post.check(prepared)).matches).toHaveLength(1);
+  }
+});
+
+test.each([
+  {index: 'last'},
+  {codec: 'vp9'},
+  {sound: 'opus'},
+  {seconds: 2},
+  {frameRate: 15},
+] as const)('the stand-in refuses a video with %j', async flaw => {
+  const post = await newPost({slides: [slide('video', await drawVideo(flaw))]});
+  expect(faultOf(await post.prepare()).code).toBe('video_format');
 });
 
 test('hands nothing over twice while slides are processed', async () => {

@@ -1,16 +1,8 @@
-import {Fragment, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AccountChoice} from '@ninefold/core';
 import {useAction} from '../../../lib/services/useAction';
-import {
-  Button,
-  Card,
-  Divider,
-  InlineError,
-  ModalFrame,
-  Text,
-  Toggle,
-} from '../../ui';
+import {Button, InlineError, ModalFrame, RowList, Text, Toggle} from '../../ui';
 
 interface ChooseAccountsProps {
   choices: AccountChoice[];
@@ -45,20 +37,18 @@ export function ChooseAccounts({
       }>
       <Text color="quiet">{t('accounts.choose.explainer')}</Text>
       {connect.error && <InlineError message={connect.error.message} />}
-      <Card list>
-        {choices.map(({externalId, handle}, index) => (
-          <Fragment key={externalId}>
-            {index > 0 && <Divider />}
-            <Toggle
-              label={`@${handle}`}
-              value={!leftOut[externalId]}
-              onChange={isChosen =>
-                setLeftOut({...leftOut, [externalId]: !isChosen})
-              }
-            />
-          </Fragment>
+      <RowList>
+        {choices.map(({externalId, handle}) => (
+          <Toggle
+            key={externalId}
+            label={`@${handle}`}
+            value={!leftOut[externalId]}
+            onChange={isChosen =>
+              setLeftOut({...leftOut, [externalId]: !isChosen})
+            }
+          />
         ))}
-      </Card>
+      </RowList>
     </ModalFrame>
   );
 }

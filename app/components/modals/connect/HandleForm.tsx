@@ -1,9 +1,8 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {handleInput, parseInput, type SocialAccount} from '@ninefold/core';
-import {useAction} from '../../../lib/services/useAction';
-import {useRuntime} from '../../../lib/services/useRuntime';
-import {Button, Field, ModalFrame} from '../../ui';
+import type {SocialAccount} from '@ninefold/core';
+import {useForm} from '../../forms/useForm';
+import {Button, Field, InlineError, ModalFrame} from '../../ui';
 
 interface HandleFormProps {
   workspaceId: string;
@@ -17,18 +16,10 @@ export function HandleForm({
   onClose,
 }: HandleFormProps): ReactElement {
   const {t} = useTranslation();
-  const {request} = useRuntime();
-  const [typed, setTyped] = useState('');
-  const add = useAction(async () => {
-    const handle = parseInput(handleInput, typed);
-    onSaved(
-      await request('addAccount', {
-        workspaceId,
-        network: 'photo',
-        kind: 'personal',
-        handle,
-      }),
-    );
+  const form = useForm('addAccount', {
+    fields: {handle: ''},
+    given: {workspaceId, network: 'photo', kind: 'personal'},
+    onDone: onSaved,
   });
 
   return (
@@ -39,22 +30,20 @@ export function HandleForm({
         <Button
           grow
           label={t('accounts.handle.submit')}
-          busy={add.isBusy}
-          onPress={add.run}
+          busy={form.isBusy}
+          onPress={form.run}
         />
       }>
       <Field
         label={t('accounts.handle.label')}
         placeholder={t('accounts.handle.placeholder')}
         hint={t('accounts.handle.hint')}
-        error={add.error?.message}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={() => add.run()}
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
+        {...form.field('handle')}
       />
+      {form.error && <InlineError message={form.error.message} />}
     </ModalFrame>
   );
 }

@@ -4,7 +4,7 @@ import {faAt} from '@fortawesome/free-solid-svg-icons/faAt';
 import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
 import {networkLimits, type NetworkSetUp} from '@ninefold/core';
 import {networkIcons} from '../../shared';
-import {Card, Divider, Pill, Row, Section} from '../../ui';
+import {Pill, Row, RowList, Section} from '../../ui';
 
 export type TypedWay = 'handle' | 'token';
 
@@ -27,7 +27,7 @@ export function NetworkWays({
   };
   return (
     <Section label={name}>
-      <Card list>
+      <RowList>
         {signIn ? (
           <Row
             {...signInRow}
@@ -43,28 +43,22 @@ export function NetworkWays({
           />
         )}
         {!autoForPersonal && (
-          <>
-            <Divider />
-            <Row
-              icon={faAt}
-              title={t('accounts.ways.handle')}
-              subtitle={t('accounts.ways.handleHint')}
-              onPress={() => onChoose('handle')}
-            />
-          </>
+          <Row
+            icon={faAt}
+            title={t('accounts.ways.handle')}
+            subtitle={t('accounts.ways.handleHint')}
+            onPress={() => onChoose('handle')}
+          />
         )}
         {pastedToken && (
-          <>
-            <Divider />
-            <Row
-              icon={faKey}
-              title={t('accounts.ways.token')}
-              subtitle={t('accounts.ways.tokenHint')}
-              onPress={() => onChoose('token')}
-            />
-          </>
+          <Row
+            icon={faKey}
+            title={t('accounts.ways.token')}
+            subtitle={t('accounts.ways.tokenHint')}
+            onPress={() => onChoose('token')}
+          />
         )}
-      </Card>
+      </RowList>
     </Section>
   );
 }

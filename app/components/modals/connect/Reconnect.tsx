@@ -6,7 +6,7 @@ import {useMayReconnect} from '../../screens/accounts/useMayReconnect';
 import {networkIcons} from '../../shared';
 import {Button, Card, InlineError, ModalFrame, Text} from '../../ui';
 import {SignInFrame} from './SignInFrame';
-import {TokenForm} from './TokenForm';
+import {ReplaceTokenForm} from './TokenForm';
 import {useNetworkSetUps} from './useNetworkSetUps';
 import {useSignIn} from './useSignIn';
 
@@ -37,8 +37,7 @@ export function Reconnect({
   }
   if (isPasting || onlyByToken) {
     return (
-      <TokenForm
-        workspaceId={workspaceId}
+      <ReplaceTokenForm
         accountId={id}
         onSaved={onSaved}
         onClose={isPasting ? () => setPasting(false) : onClose}

@@ -1,51 +1,23 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SocialAccount} from '@ninefold/core';
-import {useAction} from '../../../lib/services/useAction';
-import {useRuntime} from '../../../lib/services/useRuntime';
-import {Button, Field, ModalFrame} from '../../ui';
-import {fieldErrors} from './fieldErrors';
+import {useForm, type Form} from '../../forms/useForm';
+import {Button, Field, InlineError, ModalFrame} from '../../ui';
 
-interface TokenFormProps {
-  workspaceId: string;
-  /** Set for a Reconnect, which needs only the token. */
-  accountId?: string;
-  onSaved: (account: SocialAccount) => void;
+interface TokenFrameProps {
+  form: Form<'accessToken'>;
+  submitLabel: string;
   onClose: () => void;
+  children?: ReactNode;
 }
 
-export function TokenForm({
-  workspaceId,
-  accountId,
-  onSaved,
+function TokenFrame({
+  form,
+  submitLabel,
   onClose,
-}: TokenFormProps): ReactElement {
+  children,
+}: TokenFrameProps): ReactElement {
   const {t} = useTranslation();
-  const {request} = useRuntime();
-  const [accessToken, setAccessToken] = useState('');
-  const [externalId, setExternalId] = useState('');
-  const save = useAction(async () =>
-    onSaved(
-      accountId
-        ? await request('replaceToken', {accountId, accessToken})
-        : await request('addAccount', {
-            workspaceId,
-            network: 'photo',
-            kind: 'business',
-            accessToken,
-            externalId,
-          }),
-    ),
-  );
-  const errors = fieldErrors(save.error);
-  const idError = accountId ? undefined : errors.externalId;
-  const verbatim = {
-    autoCapitalize: 'none',
-    autoComplete: 'off',
-    autoCorrect: false,
-    onSubmitEditing: () => save.run(),
-  } as const;
-
   return (
     <ModalFrame
       title={t('accounts.ways.token')}
@@ -53,31 +25,78 @@ export function TokenForm({
       footer={
         <Button
           grow
-          label={t(accountId ? 'accounts.reconnect' : 'accounts.token.submit')}
-          busy={save.isBusy}
-          onPress={save.run}
+          label={submitLabel}
+          busy={form.isBusy}
+          onPress={form.run}
         />
       }>
       <Field
         label={t('accounts.token.label')}
         hint={t('accounts.token.hint')}
-        error={idError ? errors.accessToken : save.error?.message}
-        value={accessToken}
-        onChangeText={setAccessToken}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
         autoFocus
-        {...verbatim}
+        {...form.field('accessToken')}
       />
-      {!accountId && (
-        <Field
-          label={t('accounts.token.idLabel')}
-          hint={t('accounts.token.idHint')}
-          error={idError}
-          value={externalId}
-          onChangeText={setExternalId}
-          inputMode="numeric"
-          {...verbatim}
-        />
-      )}
+      {children}
+      {form.error && <InlineError message={form.error.message} />}
     </ModalFrame>
+  );
+}
+
+interface TokenFormProps {
+  workspaceId: string;
+  onSaved: (account: SocialAccount) => void;
+  onClose: () => void;
+}
+
+export function TokenForm({
+  workspaceId,
+  onSaved,
+  onClose,
+}: TokenFormProps): ReactElement {
+  const {t} = useTranslation();
+  const form = useForm('addAccount', {
+    fields: {accessToken: '', externalId: ''},
+    given: {workspaceId, network: 'photo', kind: 'business'},
+    onDone: onSaved,
+  });
+  return (
+    <TokenFrame
+      form={form}
+      submitLabel={t('accounts.token.submit')}
+      onClose={onClose}>
+      <Field
+        label={t('accounts.token.idLabel')}
+        hint={t('accounts.token.idHint')}
+        inputMode="numeric"
+        {...form.field('externalId')}
+      />
+    </TokenFrame>
+  );
+}
+
+interface ReplaceTokenFormProps extends Omit<TokenFormProps, 'workspaceId'> {
+  accountId: string;
+}
+
+export function ReplaceTokenForm({
+  accountId,
+  onSaved,
+  onClose,
+}: ReplaceTokenFormProps): ReactElement {
+  const {t} = useTranslation();
+  const form = useForm('replaceToken', {
+    fields: {accessToken: ''},
+    given: {accountId},
+    onDone: onSaved,
+  });
+  return (
+    <TokenFrame
+      form={form}
+      submitLabel={t('accounts.reconnect')}
+      onClose={onClose}
+    />
   );
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {TabScreenProps} from '../../../types/navigation';
 import {OfflineStrip} from '../../shared';
 import {Screen, Segmented} from '../../ui';
+import {TeamPanel} from '../team/TeamPanel';
 import {AccountList} from './AccountList';
 
 const views = ['accounts', 'team'] as const;
@@ -29,7 +30,7 @@ export function AccountsScreen({
           onChange={value => navigation.setParams({view: value})}
         />
       }>
-      {view === 'accounts' && <AccountList />}
+      {view === 'team' ? <TeamPanel /> : <AccountList />}
     </Screen>
   );
 }

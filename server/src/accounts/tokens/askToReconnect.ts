@@ -1,9 +1,9 @@
-import {eq, inArray} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {expiresSoon, networkLimits} from '@ninefold/core';
 import {accounts, type AccountRow} from '../../db/schema/accounts';
-import {users, workspaces} from '../../db/schema/people';
+import {workspaces} from '../../db/schema/people';
 import type {Task} from '../../jobs/task';
-import {queueMail} from '../../mail/queueMail';
+import {alertUsers} from '../../notifications/alertUsers';
 
 function wordsFor(
   account: AccountRow,
@@ -34,7 +34,7 @@ function wordsFor(
 /** A push and an e-mail to the Owner and the approvers, unless someone has reconnected since. */
 export const askToReconnect: Task<{accountId: string}> = {
   name: 'askToReconnect',
-  async run({db, settings}, {accountId}) {
+  async run({db}, {accountId}) {
     const [found] = await db
       .select({account: accounts, workspace: workspaces})
       .from(accounts)
@@ -45,20 +45,13 @@ export const askToReconnect: Task<{accountId: string}> = {
       return;
     }
     const {account, workspace} = found;
-    const people = await db
-      .select({id: users.id, email: users.email})
-      .from(users)
-      .where(inArray(users.id, [workspace.ownerId, ...account.approverIds]));
-    const link = `${settings.PUBLIC_URL}/app/connect?accountId=${accountId}`;
-    await db.transaction(async tx => {
-      await queueMail(
+    await db.transaction(tx =>
+      alertUsers(
         tx,
-        people.map(({email}) => ({
-          to: email,
-          subject: `${words.title}: @${account.handle}`,
-          text: `${words.body}\n\nReconnect it in ${workspace.name}:\n${link}\n`,
-        })),
-      );
-    });
+        [workspace.ownerId, ...account.approverIds],
+        {...words, kind: 'account', workspaceId: workspace.id, accountId},
+        {mail: true},
+      ),
+    );
   },
 };
