@@ -11,11 +11,13 @@ import {persistReducer, persistStore, type PersistConfig} from 'redux-persist';
 import type {KeyValueStorage} from '../platform/device';
 import {connectionSlice} from './connection';
 import {directorySlice} from './directory';
+import {feedSlice, storedProfilePosts} from './feed';
 import {mediaSlice, storedMedia} from './media';
 import {noticesSlice} from './notices';
 import {outboxSlice} from './outbox';
 import {ownedByUser, storedStateOpened} from './ownedByUser';
 import {postsSlice, storedPosts} from './posts';
+import {remindersSlice} from './reminders';
 import {sessionSlice} from './session';
 import {unsavedSlice} from './unsaved';
 
@@ -25,8 +27,10 @@ const reducers = {
   directory: ownedByUser(directorySlice.reducer),
   posts: ownedByUser(postsSlice.reducer),
   media: ownedByUser(mediaSlice.reducer),
+  feed: ownedByUser(feedSlice.reducer),
   outbox: ownedByUser(outboxSlice.reducer),
   notices: ownedByUser(noticesSlice.reducer),
+  reminders: ownedByUser(remindersSlice.reducer),
   unsaved: ownedByUser(unsavedSlice.reducer),
 };
 
@@ -44,12 +48,14 @@ const stored: Partial<Record<keyof RootState, Storing>> = {
   session: {},
   directory: {},
   notices: {},
+  reminders: {blacklist: ['access']},
   unsaved: {},
   posts: {
     blacklist: ['removed'],
     transforms: [storedPosts],
     throttle: CACHE_WRITE_PAUSE_MS,
   },
+  feed: {blacklist: ['cursors', 'round'], transforms: [storedProfilePosts]},
   media: {transforms: [storedMedia], throttle: CACHE_WRITE_PAUSE_MS},
 };
 

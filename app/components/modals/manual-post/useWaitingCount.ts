@@ -1,9 +1,14 @@
+import {isToPost} from '@ninefold/core';
+import {selectDuties, type Duty} from '../../../lib/store/duties';
 import {useAppSelector} from '../../../lib/store/hooks';
-import {selectPosts} from '../../../lib/store/shownPosts';
+import {useNow} from '../../shared';
+
+/** The posts that this user could post now, in any of their workspaces, oldest first. */
+export function useWaiting(): Duty[] {
+  const now = useNow();
+  return useAppSelector(selectDuties).filter(({post}) => isToPost(post, now));
+}
 
 export function useWaitingCount(): number {
-  return useAppSelector(
-    state =>
-      selectPosts(state).filter(({status}) => status === 'notified').length,
-  );
+  return useWaiting().length;
 }

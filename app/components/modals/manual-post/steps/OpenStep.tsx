@@ -1,0 +1,68 @@
+import {faArrowUpRightFromSquare} from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
+import {differingFields, networkLimits} from '@ninefold/core';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {claimPost} from '../../../../lib/services/reminders/handWrites';
+import {useAction} from '../../../../lib/services/useAction';
+import {useRuntime} from '../../../../lib/services/useRuntime';
+import {selectPost} from '../../../../lib/store/shownPosts';
+import {useConfirm} from '../../../ui';
+import type {StepProps} from './stepProps';
+import {StepRow} from './StepRow';
+
+export function OpenStep({
+  post,
+  account: {network, handle},
+  slides,
+  place,
+  progress: {saved = []},
+  onProgress,
+}: StepProps): ReactElement {
+  const {t} = useTranslation('translation', {keyPrefix: 'manual.steps.open'});
+  const runtime = useRuntime();
+  const confirm = useConfirm();
+  const [problem, setProblem] = useState<string | null>(null);
+  const names = {handle, network: networkLimits[network].name};
+
+  /** A reminder that the phone set itself can be stale, so the server has the last word. */
+  async function isStillToPost(): Promise<boolean> {
+    const answer = await claimPost(runtime, post.id);
+    if (answer === 'unchecked') {
+      return confirm(t('unchecked', {returnObjects: true}));
+    }
+    const fresh = selectPost(runtime.store.getState(), post.id);
+    if (answer === 'refused' || !fresh) {
+      return false;
+    }
+    const hasChanged = differingFields(post, fresh).length > 0;
+    setProblem(hasChanged ? t('changed') : null);
+    return !hasChanged;
+  }
+
+  const open = useAction(async () => {
+    setProblem(null);
+    if (!(await isStillToPost())) {
+      return;
+    }
+    const outcome = await runtime.platform.handOff
+      .open({network, caption: post.caption, slides: slides ?? [], saved})
+      .catch(() => 'failed' as const);
+    if (outcome === 'opened') {
+      onProgress({trip: 'away'});
+    } else {
+      setProblem(t(outcome, names));
+    }
+  });
+
+  return (
+    <StepRow
+      {...place}
+      icon={faArrowUpRightFromSquare}
+      title={t('title')}
+      hint={t(place.isDone ? 'done' : network, names)}
+      isBusy={open.isBusy}
+      problem={problem}
+      onPress={open.run}
+    />
+  );
+}
