@@ -13,3 +13,6 @@ createRoot(document.getElementById('root')!).render(<App runtime={runtime} />);
 
 // Browsers offer service workers only over HTTPS and on localhost.
 void navigator.serviceWorker?.register('/app/offline.js');
+
+// Browsers offer service workers over HTTPS and on localhost only.
+void navigator.serviceWorker?.register('/app/serviceWorker.js');
