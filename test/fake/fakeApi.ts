@@ -117,9 +117,9 @@ export function createFakeApi() {
       await pause(fault.delayMs, options.signal);
     }
     const input = parseInput(endpoints[name].input, overTheWire(sent));
-    const context = admit(name, input, options.token ?? '');
     const key = `${name} ${options.idempotencyKey ?? Math.random()}`;
     if (!answers.has(key)) {
+      const context = admit(name, input, options.token ?? '');
       answers.set(key, overTheWire(handlers[name]!(input as never, context)));
     }
     if (fault === 'lostReply') {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const idSchema = z.uuid('That is not a valid id').toLowerCase();
+export const idSchema = z.guid().toLowerCase();
 
 /** An instant as the server sends it: UTC with milliseconds, so text order is time order. */
 export const instantSchema = z.iso.datetime();
@@ -33,7 +33,12 @@ export const MAX_PAGE_SIZE = 200;
 
 export const pageInput = {
   cursor: z.string().max(200).optional(),
-  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(100),
+  limit: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .max(MAX_PAGE_SIZE, `Use a limit of at most ${MAX_PAGE_SIZE}`)
+    .default(100),
 };
 
 /** A list in a query string, where a single value arrives bare. */
