@@ -1,3 +1,4 @@
+import {toWallTime} from '@ninefold/core';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
 import {AppState, BackHandler} from 'react-native';
@@ -74,4 +75,25 @@ test("Android's Back cancels a drag instead of leaving the screen", () => {
   expect(onCancel).toHaveBeenCalled();
   end();
   expect(remove).toHaveBeenCalled();
+});
+
+test('half past midnight is 00:30, though Hermes on Android writes 24:30', () => {
+  const parts = {
+    year: '2027',
+    month: '01',
+    day: '11',
+    hour: '24',
+    minute: '30',
+  };
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'formatToParts')
+    .mockReturnValueOnce(
+      Object.entries(parts).map(
+        ([type, value]) => ({type, value}) as Intl.DateTimeFormatPart,
+      ),
+    );
+  expect(toWallTime('2027-01-11T00:30:00Z', 'UTC')).toEqual({
+    day: '2027-01-11',
+    time: '00:30',
+  });
 });

@@ -9,6 +9,7 @@ export interface WallTime {
 
 // Older phones know these zones only by their former names.
 const formerNames: Record<string, string> = {
+  'Asia/Kolkata': 'Asia/Calcutta',
   'Europe/Kyiv': 'Europe/Kiev',
   'America/Nuuk': 'America/Godthab',
   'Pacific/Kanton': 'Pacific/Enderbury',
@@ -56,9 +57,11 @@ export function toWallTime(
       .formatToParts(new Date(instant))
       .map(({type, value}) => [type, value]),
   );
+  // Hermes on Android writes the first hour of a day as 24, even for h23.
+  const hour = part.hour === '24' ? '00' : part.hour;
   return {
     day: `${part.year}-${part.month}-${part.day}`,
-    time: `${part.hour}:${part.minute}`,
+    time: `${hour}:${part.minute}`,
   };
 }
 
