@@ -1,10 +1,11 @@
 import {faArrowLeft} from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, space, touchSize} from '../../styles/theme';
 import {IconButton} from './IconButton';
+import {FormScrollView} from './FormScrollView';
 import {Text} from './Text';
 
 interface ScreenProps {
@@ -73,14 +74,13 @@ export function Screen({
       </View>
       {notices}
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[
             styles.column,
             {paddingBottom: insets.bottom + space.xl},
           ]}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

@@ -6,11 +6,12 @@ import {
 } from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {colors, space, touchSize} from '../../../styles/theme';
 import {IconButton, Mark, Text, useLayout} from '../../ui';
 import {FeedArt} from './FeedArt';
+import {FormScrollView} from '../../ui/FormScrollView';
 import {Pitch} from './Pitch';
 
 interface WelcomeFrameProps {
@@ -40,8 +41,7 @@ export function WelcomeFrame({
       {wide && <Pitch />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <SafeAreaView style={styles.fill}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             contentContainerStyle={[styles.column, wide && styles.centred]}>
             <View style={styles.brand}>
               {!isFirst && (
@@ -64,7 +64,7 @@ export function WelcomeFrame({
             </View>
             {children}
             <View style={!wide && styles.foot}>{footer}</View>
-          </ScrollView>
+          </FormScrollView>
         </SafeAreaView>
       </KeyboardAvoidingView>
     </View>

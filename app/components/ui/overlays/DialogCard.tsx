@@ -1,7 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radius, shadows, space} from '../../../styles/theme';
+import {FormScrollView} from '../FormScrollView';
 import {Text} from '../Text';
 
 export interface DialogCardProps {
@@ -29,8 +30,7 @@ export function DialogCard({
             marginBottom: insets.bottom + space.lg,
           },
         ]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={styles.body}>
           <Text variant="heading" role="heading" aria-level={2}>
@@ -38,7 +38,7 @@ export function DialogCard({
           </Text>
           {message ? <Text color="quiet">{message}</Text> : null}
           {children}
-        </ScrollView>
+        </FormScrollView>
         <View style={styles.actions}>{actions}</View>
       </View>
     </KeyboardAvoidingView>

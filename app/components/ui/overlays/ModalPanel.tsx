@@ -1,11 +1,17 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import type {ReactElement, ReactNode, Ref} from 'react';
+import type {ReactElement, ReactNode, RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+  type ScrollView,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radius, shadows, space} from '../../../styles/theme';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
+import {FormScrollView} from '../FormScrollView';
 import {useLayout} from '../useLayout';
 
 export interface ModalPanelProps {
@@ -20,7 +26,7 @@ export interface ModalPanelProps {
   footer?: ReactNode;
   /** False gives a bare body of a fixed height, for a list or a web page. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   /** The dialog's width on a wide screen. */
   width?: number;
   children: ReactNode;
@@ -77,13 +83,12 @@ export function ModalPanel({
         </View>
         {notices}
         {scroll ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             style={styles.body}
             contentContainerStyle={styles.column}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.page, styles.body]}>{children}</View>
         )}
