@@ -79,6 +79,7 @@ CREATE TABLE "media_items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
 	"uploader_id" uuid NOT NULL,
+	"upload_id" uuid,
 	"type" text NOT NULL,
 	"storage_key" text NOT NULL,
 	"thumb_key" text NOT NULL,

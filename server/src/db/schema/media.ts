@@ -21,6 +21,7 @@ export const media = pgTable(
       .references(() => workspaces.id, {onDelete: 'cascade'}),
     // No foreign key: uploads outlive their uploader's account.
     uploaderId: uuid().notNull(),
+    uploadId: uuid(),
     type: text().$type<MediaItem['type']>().notNull(),
     storageKey: text().notNull(),
     thumbKey: text().notNull(),
