@@ -1,4 +1,11 @@
-import {endpoints, fromWire, headersFor, type MediaItem} from '@ninefold/core';
+import {
+  ApiError,
+  endpoints,
+  fromWire,
+  headersFor,
+  type MediaItem,
+} from '@ninefold/core';
+import {i18n} from '../../locales';
 import type {UploadOptions} from './api';
 import {localError} from './failures';
 
@@ -25,5 +32,12 @@ export async function httpUpload(
     signal?.addEventListener('abort', () => request.abort());
     request.send(form);
   });
+  const isOwnAnswer = request
+    .getResponseHeader('Content-Type')
+    ?.includes('json');
+  if (request.status === 413 && !isOwnAnswer) {
+    // A proxy's limit. Taken for a lost connection, it would be tried for ever.
+    throw new ApiError(413, 'tooLarge', i18n.t('library.upload.proxyLimit'));
+  }
   return fromWire(output, request.status, request.responseText);
 }

@@ -20,6 +20,7 @@ import {postsSlice, storedPosts} from './posts';
 import {remindersSlice} from './reminders';
 import {sessionSlice} from './session';
 import {unsavedSlice} from './unsaved';
+import {uploadsSlice} from './uploads';
 
 const reducers = {
   session: sessionSlice.reducer,
@@ -32,6 +33,7 @@ const reducers = {
   notices: ownedByUser(noticesSlice.reducer),
   reminders: ownedByUser(remindersSlice.reducer),
   unsaved: ownedByUser(unsavedSlice.reducer),
+  uploads: ownedByUser(uploadsSlice.reducer),
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;
@@ -50,13 +52,18 @@ const stored: Partial<Record<keyof RootState, Storing>> = {
   notices: {},
   reminders: {blacklist: ['access']},
   unsaved: {},
+  uploads: {blacklist: ['pending']},
   posts: {
     blacklist: ['removed'],
     transforms: [storedPosts],
     throttle: CACHE_WRITE_PAUSE_MS,
   },
   feed: {blacklist: ['cursors', 'round'], transforms: [storedProfilePosts]},
-  media: {transforms: [storedMedia], throttle: CACHE_WRITE_PAUSE_MS},
+  media: {
+    blacklist: ['removed'],
+    transforms: [storedMedia],
+    throttle: CACHE_WRITE_PAUSE_MS,
+  },
 };
 
 export interface AppStore {

@@ -1,1 +1,120 @@
-export const library = {} as const;
+export const library = {
+  title: 'Library',
+  search: 'Search labels',
+  filters: {
+    label: 'Filters',
+    all: 'All',
+    photo: 'Photos',
+    video: 'Videos',
+    unused: 'Unused',
+    used: 'Used',
+  },
+  type: {photo: 'Photo', video: 'Video'},
+  used: 'Used',
+  offline: 'You are offline. Uploads are sent when you are back.',
+  empty: {
+    title: 'No photos or videos yet',
+    message: 'What you upload here is ready for the whole team to post.',
+    messageWithDrop:
+      'Drop files here, or choose them. What you upload is ready for the whole team to post.',
+    action: 'Choose photos and videos',
+  },
+  noMatch: {
+    title: 'Nothing matches',
+    message: 'Try other words, or fewer filters.',
+    offline:
+      'Only what this device has saved was searched. There may be more when you are back online.',
+    action: 'Show all',
+  },
+  codecRefused:
+    '{{name}} uses {{codecs}}, which Instagram refuses. Export it as H.264 with AAC sound, or post it by hand.',
+  and: ' and ',
+  upload: {
+    action: 'Upload',
+    drop: 'Drop to upload',
+    progress: 'Uploading {{name}}',
+    percent: '{{percent}}%',
+    cancel: 'Cancel {{name}}',
+    refused: '{{name}} was not uploaded. {{reason}}',
+    refusedForCause: '{{name}} {{cause}}.',
+    more: 'And {{count}} more.',
+    fileGone: 'This device can no longer read it. Choose it again.',
+    noRoom:
+      'This device has no room to keep it while offline. Choose it again when you are back.',
+    proxyLimit:
+      'It is larger than this server lets through. Use a smaller file, or ask whoever runs the server to raise its limit.',
+    pickFailed: 'Your photos could not be opened. Try again.',
+  },
+  access: {
+    photos: {
+      name: 'Photo access',
+      title: 'Ninefold cannot see your photos',
+      message:
+        'Allow access to photos and videos in Settings. Only the ones that you choose are uploaded.',
+    },
+    camera: {
+      name: 'Camera access',
+      title: 'Ninefold cannot use the camera',
+      message:
+        'Allow the camera in Settings to shoot straight into the Library. You can still upload from your gallery.',
+    },
+  },
+  camera: {
+    title: 'Camera',
+    mode: 'Photo or video',
+    takePhoto: 'Take photo',
+    record: 'Record',
+    stop: 'Stop',
+    recording: 'Recording. It stops at {{seconds}} s',
+    flip: 'Switch camera',
+    failed: 'The camera did not respond. Close it and try again.',
+  },
+  picker: {
+    title: 'Add media',
+    hint: 'Pick in the order of the slides',
+    picked: '{{count}} selected',
+    pending_one: '{{count}} upload has not arrived yet',
+    pending_other: '{{count}} uploads have not arrived yet',
+    leaveOut: 'Go on without',
+    full: 'Pick at most {{max}} items',
+  },
+  crop: {
+    title: 'Crop',
+    hint: 'Move the frame. The original stays in the Library.',
+    shape: 'Shape',
+    frame: 'Crop frame',
+    slides: 'Photos',
+    slide: 'Photo {{number}}',
+    one: 'Crop photo',
+    all: 'Crop all to {{shape}}',
+    progress: 'Cropping',
+    failed:
+      'The photo could not be cropped. Check your connection and try again.',
+  },
+  preview: {
+    title: 'Preview',
+    label: 'Label',
+    labelHint: 'Words to find it by',
+    labelSaved: 'Label saved',
+    discardTitle: 'The label could not be saved',
+    discard: 'Discard it',
+    keepEditing: 'Keep editing',
+    pixels: '{{width}} × {{height}}',
+    megabytes: '{{size}} MB',
+    added: 'Added {{when}}',
+    unused: 'Not used yet',
+    usedIn_one: 'Used in {{count}} post',
+    usedIn_other: 'Used in {{count}} posts',
+    thisVideo: 'This video',
+    cannotPlay: 'This device cannot play the video just now.',
+    goneTitle: 'This is no longer in the Library',
+    goneMessage: 'It was deleted, or it belongs to another workspace.',
+    deleteTitle: {photo: 'Delete this photo?', video: 'Delete this video?'},
+    deleteMessage:
+      'It leaves the Library for the whole team. Published posts stay on their networks.',
+    deleted: 'Deleted from the Library',
+    inUseTitle: 'This cannot be deleted yet',
+    inUse_one: 'A post still needs it. Remove it from that post first.',
+    inUse_other: '{{count}} posts still need it. Remove it from them first.',
+  },
+} as const;

@@ -27,7 +27,11 @@ export const mediaEndpoints = {
     method: 'POST',
     path: '/media',
     access: 'member',
-    input: z.object({workspaceId: idSchema, label: labelInput.optional()}),
+    input: z.object({
+      workspaceId: idSchema,
+      label: labelInput.optional(),
+      uploadId: idSchema.optional(),
+    }),
     output: mediaItemSchema,
     creates: true,
   },

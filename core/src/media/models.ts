@@ -16,6 +16,8 @@ export const mediaItemSchema = z.object({
   id: idSchema,
   workspaceId: idSchema,
   uploaderId: idSchema,
+  /** The sender's own name for the upload, by which its app knows the item. */
+  uploadId: idSchema.nullish(),
   type: z.enum(['photo', 'video']),
   storageKey: z.string(),
   thumbKey: z.string(),

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import {ApiError} from '../api/errors';
 import {postSchema, type Post} from '../posts/models';
-import {fileLimits, MEGABYTE} from '../rules/limits';
+import {fileLimits, MEGABYTE, networkLimits} from '../rules/limits';
+import type {MediaItem} from './models';
 
 /** Refuses one file of a batch, so its message begins with the file's name. */
 export function fileRefusal(
@@ -24,7 +25,13 @@ export const fileTooLarge: FileFault = {
   cause: `is over ${fileLimits.videoBytes / MEGABYTE} MB. Shorten it, or export it at a lower quality`,
 };
 
-export const MEDIA_IN_USE = 'mediaInUse';
+/** The codecs in an item that Instagram's API does not take. */
+export function refusedCodecs({video}: Pick<MediaItem, 'video'>): string[] {
+  const {codecs = [], soundCodecs = []} = networkLimits.photo.video ?? {};
+  return [video?.codec, video?.sound?.codec].flatMap(codec =>
+    codec && ![...codecs, ...soundCodecs].includes(codec) ? codec : [],
+  );
+}
 
 /** `posts` holds the earliest of the `count` posts that need the item. */
 export const mediaInUseSchema = z.object({
@@ -38,5 +45,5 @@ export function mediaInUse(posts: Post[], count: number): ApiError {
       ? 'A post still needs this. Remove it from that post first'
       : `${count} posts still need this. Remove it from them first`;
   const details = mediaInUseSchema.parse({posts, count});
-  return new ApiError(409, MEDIA_IN_USE, message, details);
+  return new ApiError(409, 'mediaInUse', message, details);
 }

@@ -60,7 +60,7 @@ async function takeIn(call: Upload, id: string): Promise<MediaItem> {
   const received = await receiveFiles(request, folder);
   request.socket.setTimeout(0);
   // Read again, since a label may come after the poster.
-  const {label = labelFromFileName(received.name)} = parseInput(
+  const {uploadId, label = labelFromFileName(received.name)} = parseInput(
     endpoints.uploadMedia.input,
     request.body,
   );
@@ -80,6 +80,7 @@ async function takeIn(call: Upload, id: string): Promise<MediaItem> {
         id,
         workspaceId,
         uploaderId: userId,
+        uploadId,
         storageKey,
         thumbKey,
         label,

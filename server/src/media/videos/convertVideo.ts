@@ -4,6 +4,8 @@ import {
   FilePathSource,
   FilePathTarget,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -11,14 +13,18 @@ import {
 } from 'mediabunny';
 import pLimit from 'p-limit';
 import {fileLimits} from '@ninefold/core';
-import {UnusableFile} from '../unusableFile';
+import {damagedFile, UnusableFile} from '../unusableFile';
 import type {Measures, Workbench} from '../workbench';
 import {refusedCodec} from './codecNames';
+import {isCutOff} from './isCutOff';
 import {measureVideo} from './measureVideo';
 import {posterThumbnail} from './poster';
 
 // Copying runs on the event loop in short steps, so more at once would be no faster.
 const oneAtATime = pLimit(1);
+
+// What it would print about a file goes to the sender as a refusal.
+Logging.level = LogLevel.Silent;
 
 /** Copies picture and sound, untouched, into an MP4 with its index first and no tags. */
 async function repack(input: Input, path: string): Promise<void> {
@@ -35,7 +41,6 @@ async function repack(input: Input, path: string): Promise<void> {
     // was trimmed on a phone needs its hidden first frames, so it keeps them.
     copy: {mode: 'forced', boundaryPolicy: isTrimmed ? 'expand' : 'shrink'},
     tags: {},
-    showWarnings: false,
   });
   const [lost] = conversion.discardedTracks;
   if (lost) {
@@ -44,7 +49,10 @@ async function repack(input: Input, path: string): Promise<void> {
   await conversion.execute();
 }
 
-export function convertVideo(paths: Workbench): Promise<Measures> {
+export async function convertVideo(paths: Workbench): Promise<Measures> {
+  if (await isCutOff(paths.file)) {
+    throw new UnusableFile(damagedFile);
+  }
   return oneAtATime(async () => {
     const input = new Input({
       source: new FilePathSource(paths.file),

@@ -5,7 +5,6 @@ import {codecName} from './codecNames';
 
 // Sound comes in whole packets, so it ends a little after the picture.
 const SOUND_OVERHANG_SECONDS = 0.1;
-const MISSING_SECONDS = 0.25;
 
 export async function measureVideo(
   input: Input,
@@ -23,8 +22,7 @@ export async function measureVideo(
   const wholeSeconds = await input.computeDuration(
     sound ? [picture, sound] : [picture],
   );
-  const statedSeconds = (await picture.getDurationFromMetadata()) ?? 0;
-  if (pictureSeconds <= 0 || statedSeconds - pictureSeconds > MISSING_SECONDS) {
+  if (pictureSeconds <= 0) {
     throw new UnusableFile(damagedFile);
   }
   const seconds =
