@@ -235,6 +235,7 @@ CREATE INDEX "idempotency_keys_age" ON "idempotency_keys" USING btree ("created_
 CREATE INDEX "media_items_newest" ON "media_items" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "media_items_by_type" ON "media_items" USING btree ("workspace_id","type","created_at","id");--> statement-breakpoint
 CREATE INDEX "media_items_by_use" ON "media_items" USING btree ("workspace_id",least("used_count", 1),"created_at","id");--> statement-breakpoint
+CREATE INDEX "media_items_by_label" ON "media_items" USING gin ("search_label" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_open" ON "invites" USING btree ("workspace_id","email") WHERE "invites"."used_by" is null;--> statement-breakpoint
 CREATE INDEX "memberships_user" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint

@@ -36,10 +36,19 @@ export const media = pgTable(
     usedCount: integer().notNull().default(0),
     createdAt: instant().notNull().default(now),
   },
-  ({workspaceId, createdAt, id, type, usedCount}) => [
+  ({workspaceId, createdAt, id, type, usedCount, searchLabel}) => [
     index('media_items_newest').on(workspaceId, createdAt, id),
     index('media_items_by_type').on(workspaceId, type, createdAt, id),
-    index('media_items_by_use').on(workspaceId, sql`least(${usedCount}, 1)`, createdAt, id),
+    index('media_items_by_use').on(
+      workspaceId,
+      sql`least(${usedCount}, 1)`,
+      createdAt,
+      id,
+    ),
+    // Without a list of pending entries, which every search would have to read.
+    index('media_items_by_label')
+      .using('gin', searchLabel.op('gin_trgm_ops'))
+      .with({fastupdate: false}),
   ],
 );
 
