@@ -13,7 +13,7 @@ export interface Job<Payload> {
 /** Sets jobs in the caller's transaction, so that they exist only if it commits. */
 export async function addJobs<Payload>(
   tx: Queryable,
-  task: Task<Payload>,
+  task: Pick<Task<Payload>, 'name'> & Partial<Task<Payload>>,
   jobs: Job<Payload>[],
 ): Promise<void> {
   if (jobs.length === 0) {
@@ -25,6 +25,7 @@ export async function addJobs<Payload>(
     run_at: runAt,
     job_key: key,
     max_attempts: maxAttempts,
+    priority: task.isUrgent ? -1 : 0,
   }));
   await tx.execute(sql`
     select count(*) from graphile_worker.add_jobs(array(

@@ -14,7 +14,12 @@ import {instant, now} from '../columns';
 import {accounts} from './accounts';
 import {handPostingColumns} from './handPostingColumns';
 import {workspaces} from './people';
-import {isInLine, nextLookOf, nextStepOf, publishingColumns} from './publishingColumns';
+import {
+  isInLine,
+  nextLookOf,
+  nextStepOf,
+  publishingColumns,
+} from './publishingColumns';
 
 const undatedLast = (scheduledAt: PgColumn): SQL =>
   sql`coalesce(${scheduledAt}, 'infinity'::timestamptz)`;
@@ -57,8 +62,12 @@ export const posts = pgTable(
       index('posts_of_workspace').on(table.workspaceId, slot, table.gridOrder),
       index('posts_of_account').on(table.accountId, slot, table.gridOrder),
       index('posts_by_status').on(table.workspaceId, table.status),
-      index('posts_by_next_step').on(nextStepOf(table), nextLookOf(table)).where(sql`${nextStepOf(table)} is not null`),
-      index('posts_in_line').on(table.accountId, table.scheduledAt, table.gridOrder).where(isInLine(table)),
+      index('posts_by_next_step')
+        .on(nextStepOf(table), nextLookOf(table))
+        .where(sql`${nextStepOf(table)} is not null`),
+      index('posts_in_line')
+        .on(table.accountId, table.scheduledAt, table.gridOrder)
+        .where(isInLine(table)),
       index('posts_by_media').using('gin', table.mediaIds),
     ];
   },

@@ -1,0 +1,59 @@
+import type {Fault} from '../../networks/result';
+import {
+  at,
+  dueAt,
+  failed,
+  nothingPrepared,
+  reasons,
+  showing,
+  type Moment,
+  type Outcome,
+  type PostState,
+} from './outcome';
+
+export function isPermanent(post: PostState, fault: Fault): boolean {
+  return (
+    fault.action === 'fail' ||
+    (fault.onlyOnce === true && post.faults.includes(fault.code))
+  );
+}
+
+/** When a pause that the network asked for ends, or the post is missed if that is sooner. */
+export function endOfWait(
+  post: PostState,
+  {waitMs = 0}: Fault,
+  {now, timing}: Moment,
+): number {
+  return Math.min(now + waitMs, dueAt(post) + timing.missedAfterMs);
+}
+
+/** What follows a fault that is known to have left a due post unpublished. */
+export function afterFault(
+  step: 'prepare' | 'commit',
+  post: PostState,
+  fault: Fault,
+  moment: Moment,
+): Outcome {
+  const againAt = (time: number): Outcome => ({
+    ...showing(fault),
+    ...(fault.prepareAgain ? {...nothingPrepared, step: 'prepare'} : {step}),
+    lookAt: at(time),
+    nextAttemptAt: at(time),
+  });
+  if (fault.action === 'reconnect') {
+    return {...failed(reasons.needsReconnecting), expiresAccount: true};
+  }
+  if (fault.action === 'wait') {
+    return {...againAt(endOfWait(post, fault, moment)), event: 'waiting'};
+  }
+  const pauseMs = moment.timing.retryMs[post.faults.length];
+  if (pauseMs === undefined || isPermanent(post, fault)) {
+    return failed(fault);
+  }
+  const triedAt = post.sentAt ? Date.parse(post.sentAt) : moment.now;
+  return {
+    ...againAt(Math.max(moment.now, triedAt + pauseMs)),
+    faults: [...post.faults, fault.code],
+    event: 'attemptFailed',
+  };
+}
