@@ -1,1 +1,104 @@
-export const feed = {} as const;
+import {moveLockMessages} from '@ninefold/core';
+
+export const feed = {
+  title: 'Feed planner',
+  preview: 'Preview',
+  refresh: 'Refresh feed',
+  refreshed: 'The feed is up to date',
+  reconnect: 'Reconnect',
+  loadOlder: 'Load older posts',
+  add: 'Add from Library',
+  added_one: '1 draft added',
+  added_other: '{{count}} drafts added',
+  chooseAccount: 'Choose a feed',
+  shownAccount: 'Feed of {{account}}. Choose another',
+  noAccounts: {
+    title: 'No feed to plan yet',
+    message: 'Connect an account to see its profile as it will be.',
+    messageForMember:
+      'Once the Owner connects an account, its feed shows here.',
+    action: 'Go to Accounts',
+  },
+  empty: {
+    title: 'Start with a few pictures',
+    message:
+      'Add them as drafts, drag them into the order you like, and date them later.',
+    write: 'Write a post',
+  },
+  emptyPreview: {
+    title: 'Nothing to preview yet',
+    message: 'Preview shows scheduled and published posts.',
+    action: 'Leave Preview',
+  },
+  moveKind: {label: 'What a drop does', swap: 'Swap', insert: 'Insert'},
+  status: {
+    hold: '{{count}} upcoming · hold to move',
+    drag: '{{count}} upcoming · drag to move',
+    lifted: 'Drop it on another post',
+    carried: 'Picked up. Choose where it goes',
+    over: 'Moves to {{time}}',
+    overUndated: 'Moves among the drafts',
+  },
+  locks: moveLockMessages,
+  tile: {
+    when: '{{day}} · {{time}}',
+    dueSoon: 'Due soon',
+    locked: 'Locked',
+    byHand: 'By hand',
+    formats: {
+      single: 'Photo',
+      carousel: 'Carousel',
+      video: 'Video',
+      text: 'Text',
+    },
+  },
+  actions: {
+    earlier: 'Move earlier',
+    later: 'Move later',
+    pickUp: 'Pick up',
+    putBack: 'Put back',
+  },
+  moved: 'Moved to {{time}}',
+  movedUndated: 'Moved among the drafts',
+  undone: 'Move undone',
+  notMoved: 'Not moved. {{reason}}',
+  unschedule: {
+    title: 'Turn a scheduled post into a draft?',
+    undated:
+      'The post due {{time}} would be left with no time. It will not go out until you schedule it again.',
+    tooSoon:
+      'The post due {{time}} would get a time that has passed or is too near. It will not go out until you schedule it again.',
+    confirm: 'Move anyway',
+  },
+  gap: {
+    message: 'Nothing will go out {{time}}: a draft has that slot',
+    action: 'Schedule',
+    scheduled: 'Scheduled for {{time}}',
+    open: 'Open',
+  },
+  drafts: {
+    undated_one: '1 draft has no date',
+    undated_other: '{{count}} drafts have no date',
+    title: 'Schedule drafts',
+    subtitle: 'Free days at {{time}}, {{zone}}',
+    ready: 'In grid order',
+    blocked: 'Not ready, so kept as drafts',
+    later_one: '1 more draft can be scheduled after these.',
+    later_other: '{{count}} more drafts can be scheduled after these.',
+    none: 'Every draft has a date now.',
+    mediaUnknown: 'Its media could not be loaded, so it cannot be checked',
+    confirm_zero: 'Nothing to schedule',
+    confirm_one: 'Schedule 1 post',
+    confirm_other: 'Schedule {{count}} posts',
+    done_one: '1 post scheduled',
+    done_other: '{{count}} posts scheduled',
+  },
+  imported: {title: 'Posted on Instagram', open: 'Open in Instagram'},
+  guide: {
+    title: 'Moving posts',
+    swap: 'Two posts trade times.',
+    insert: 'The post takes that slot, and those between move along by one.',
+    keysTitle: 'Keyboard',
+    keys: 'Space picks a post up, the arrows choose its slot, and Space drops it. Escape cancels.',
+  },
+} as const;

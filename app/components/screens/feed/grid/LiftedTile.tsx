@@ -1,0 +1,103 @@
+import {faArrowRight} from '@fortawesome/free-solid-svg-icons/faArrowRight';
+import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Animated, StyleSheet, View} from 'react-native';
+import {lockOf} from '../../../../lib/services/feed/tiles';
+import {radius, shadows, space} from '../../../../styles/theme';
+import {useTimeFormat} from '../../../shared';
+import {Pill} from '../../../ui';
+import type {Drag} from '../drag/createDrag';
+import {useDragState} from '../drag/dragState';
+import {COLUMNS} from '../drag/geometry';
+import {glide} from '../drag/motion';
+import {TilePicture} from './TilePicture';
+import {shortTime, timeOf} from './tileWords';
+
+interface LiftedTileProps {
+  drag: Drag;
+}
+
+/** Drawn above the list and not in it, so that neither scrolling nor recycling touches it. */
+export function LiftedTile({drag}: LiftedTileProps): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useTimeFormat();
+  const {phase, lifted, target} = useDragState(drag.store, state => state);
+  const [height] = useState(() => new Animated.Value(0));
+  const transform = useMemo(
+    () => [
+      ...drag.position.getTranslateTransform(),
+      {scale: height.interpolate({inputRange: [0, 1], outputRange: [1, 1.05]})},
+      {
+        rotate: height.interpolate({
+          inputRange: [0, 1],
+          outputRange: ['0deg', '3deg'],
+        }),
+      },
+    ],
+    [drag, height],
+  );
+
+  useEffect(() => {
+    if (phase === 'landing') {
+      glide(height, 0);
+      drag.land();
+    } else if (phase !== 'idle') {
+      glide(height, 1);
+    }
+  }, [phase, drag, height]);
+
+  if (!lifted) {
+    return null;
+  }
+  const width = (drag.surface().list?.getWindowSize().width ?? 0) / COLUMNS;
+  const time = target && timeOf(target);
+  return (
+    <Animated.View
+      aria-hidden
+      testID="lifted-tile"
+      style={[styles.tile, {width, transform}]}>
+      <View style={styles.picture}>
+        <TilePicture tile={lifted} />
+      </View>
+      {target && (
+        <View style={styles.label}>
+          {lockOf(target, Date.now()) ? (
+            <Pill icon={faLock} tone="overlay" label={t('feed.tile.locked')} />
+          ) : (
+            <Pill
+              icon={faArrowRight}
+              tone="action"
+              label={
+                time
+                  ? shortTime(format, format.today(), time)
+                  : t('common.noDate')
+              }
+            />
+          )}
+        </View>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    aspectRatio: 3 / 4,
+    borderRadius: radius.control,
+    boxShadow: shadows.raised,
+    pointerEvents: 'none',
+  },
+  picture: {flex: 1, overflow: 'hidden', borderRadius: radius.control},
+  // At the top, where the hand does not cover it.
+  label: {
+    position: 'absolute',
+    top: space.sm,
+    left: -space.lg,
+    right: -space.lg,
+    alignItems: 'center',
+  },
+});

@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {FeedTile} from '../../../../lib/services/feed/tiles';
+import {colors, space} from '../../../../styles/theme';
+import {Thumbnail} from '../../../shared';
+import {Text} from '../../../ui';
+
+interface TilePictureProps {
+  tile: FeedTile;
+}
+
+export function TilePicture({tile}: TilePictureProps): ReactElement {
+  const {t} = useTranslation();
+  return tile.format === 'text' ? (
+    <View style={styles.words}>
+      <Text
+        variant="label"
+        color="selected"
+        numberOfLines={5}
+        maxFontSizeMultiplier={1.2}>
+        {tile.caption.trim() || t('common.noCaption')}
+      </Text>
+    </View>
+  ) : (
+    // Keyed, since a recycled picture shows its last post until the new one has loaded.
+    <Thumbnail key={tile.id} uri={tile.thumbUrl} style={styles.picture} />
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {flex: 1, borderRadius: 0},
+  words: {
+    flex: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    padding: space.md,
+    backgroundColor: colors.selectedGround,
+  },
+});
