@@ -17,6 +17,11 @@ body {
   flex-direction: column;
 }
 
+/* Grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 :focus-visible {
   outline: 2px solid #1d4ed8;
   outline-offset: -2px;

@@ -10,6 +10,7 @@ import {useAppSelector} from '../../lib/store/hooks';
 import {selectToken} from '../../lib/store/session';
 import type {RootState} from '../../lib/store/store';
 import {colors} from '../../styles/theme';
+import {useAlerts} from '../modals/manual-post/useAlerts';
 import {createLinking} from './linking';
 import {navigationRef} from './navigationRef';
 import {RootStack} from './RootStack';
@@ -47,6 +48,7 @@ export function Navigation(): ReactElement {
   const linking = useMemo(() => createLinking(stage), [stage]);
   const [ready, setReady] = useState(false);
   useSettledStack(ready, stage, workspaceId);
+  useAlerts();
 
   return (
     <NavigationContainer

@@ -22,6 +22,8 @@ export function Field({
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.faint}
+        // iOS keeps the caret above the keyboard only in a field that grows in place of scrolling.
+        scrollEnabled={false}
         style={[
           styles.input,
           input.multiline && styles.multiline,

@@ -23,7 +23,7 @@ export const editor = {
     carousel: 'Carousel · {{count}} of {{max}}',
     photos: '{{count}} of {{max}} photos',
     slide: 'Slide {{number}}',
-    arrange: 'Tap a slide to move, crop or remove it.',
+    arrange: 'Choose a slide to move, crop or remove it.',
     earlier: 'Move earlier',
     later: 'Move later',
     remove: 'Remove slide',
@@ -31,6 +31,11 @@ export const editor = {
     cropSlide: 'Crop slide',
     unknown:
       'Slide {{number}} could not be loaded. Remove it, or try again when you are online',
+  },
+  preview: {
+    previous: 'Previous slide',
+    next: 'Next slide',
+    video: 'Video preview',
   },
   caption: {
     label: 'Caption',

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: space.md,
   },
-  caption: {minHeight: 128, maxHeight: 260},
+  caption: {minHeight: 128},
 });

@@ -2,14 +2,14 @@ import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {networkLimits, type MediaItem, type Network} from '@ninefold/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors, radius, space} from '../../../styles/theme';
 import {Icon, Section, Text, Touchable} from '../../ui';
 import {CropDialog} from '../crop/CropDialog';
 import {MediaPicker} from '../media-picker/MediaPicker';
 import {MediaFindings} from './MediaFindings';
 import type {Finding} from './review';
-import {Slide, SlideRow, slideSize} from './Slide';
+import {Slide, slideSize} from './Slide';
 import {SlideTools} from './SlideTools';
 
 interface MediaFieldProps {
@@ -64,7 +64,7 @@ export function MediaField({
           ? t('editor.media.arrange')
           : undefined
       }>
-      <SlideRow>
+      <View style={styles.slides}>
         {slides.map((item, index) => {
           const flag = findings.some(({slide}) => slide === index)
             ? 'warningLine'
@@ -92,7 +92,7 @@ export function MediaField({
             {t('editor.media.add')}
           </Text>
         </Touchable>
-      </SlideRow>
+      </View>
       {chosenId !== undefined && (
         <SlideTools
           index={chosen}
@@ -135,6 +135,7 @@ export function MediaField({
 }
 
 const styles = StyleSheet.create({
+  slides: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   slide: {borderRadius: radius.control, outlineOffset: 2},
   add: {
     alignItems: 'center',

@@ -2,19 +2,14 @@ import type {Post} from '@ninefold/core';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useMediaItems} from '../../../lib/services/media/useMediaItems';
 import {selectAccount} from '../../../lib/store/directory';
 import {useAppSelector} from '../../../lib/store/hooks';
-import {
-  AccountBadge,
-  OfflineStrip,
-  StatusPill,
-  useTimeFormat,
-} from '../../shared';
-import {Button, Card, ModalFrame, Text} from '../../ui';
+import {OfflineStrip, StatusPill, useTimeFormat} from '../../shared';
+import {Button, ModalFrame} from '../../ui';
 import {PostOutcome} from '../outcome/PostOutcome';
 import {DeleteButton} from './DeleteButton';
-import {Slide, SlideRow} from './Slide';
-import {useSlides} from './useSlides';
+import {PostPreview} from './PostPreview';
 
 interface PostDetailsProps {
   post: Post;
@@ -26,7 +21,7 @@ export function PostDetails({post}: PostDetailsProps): ReactElement {
   const navigation = useNavigation();
   const format = useTimeFormat();
   const account = useAppSelector(state => selectAccount(state, post.accountId));
-  const slides = useSlides(post.mediaIds);
+  const slides = useMediaItems(post.workspaceId, post.mediaIds).items;
   return (
     <ModalFrame
       title={t('editor.title.view')}
@@ -36,6 +31,7 @@ export function PostDetails({post}: PostDetailsProps): ReactElement {
           : undefined
       }
       onClose={navigation.goBack}
+      width={480}
       actions={<StatusPill post={post} />}
       notices={<OfflineStrip />}
       footer={
@@ -52,19 +48,7 @@ export function PostDetails({post}: PostDetailsProps): ReactElement {
         </>
       }>
       <PostOutcome post={post} />
-      <Card>
-        {account && <AccountBadge account={account} />}
-        {slides.length > 0 && (
-          <SlideRow>
-            {slides.map((item, index) => (
-              <Slide key={index} item={item} number={index + 1} />
-            ))}
-          </SlideRow>
-        )}
-        <Text selectable color={post.caption ? 'text' : 'quiet'}>
-          {post.caption || t('common.noCaption')}
-        </Text>
-      </Card>
+      <PostPreview account={account} slides={slides} caption={post.caption} />
     </ModalFrame>
   );
 }

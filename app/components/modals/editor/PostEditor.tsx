@@ -10,6 +10,7 @@ import type {TooLate} from './ChangedElsewhere';
 import {DeleteButton} from './DeleteButton';
 import {EditorFields} from './EditorFields';
 import {EditorNotices} from './EditorNotices';
+import {PostPreview} from './PostPreview';
 import type {Intent} from './review';
 import type {FormState} from './usePostForm';
 import {useReview} from './useReview';
@@ -45,10 +46,10 @@ export function PostEditor({
     busy: saving.busyWith === intent,
     onPress: () => review.allows(intent) && saving.save(intent),
   });
+  const {slides, targets, keepsTime} = review.subject;
   const isTooLong = review.findings.some(({code}) => code === 'captionTooLong');
-  const staysNotified =
-    edited?.status === 'notified' && review.subject.keepsTime;
-  const outcome = edited && edited.version > 0 && <PostOutcome post={edited} />;
+  const staysNotified = edited?.status === 'notified' && keepsTime;
+  const outcome = edited && <PostOutcome post={edited} />;
   const outcomeLeads =
     Boolean(edited?.errorMessage) ||
     edited?.status === 'notified' ||
@@ -60,6 +61,11 @@ export function PostEditor({
       subtitle={edited && t(`common.status.${edited.status}`)}
       onClose={navigation.goBack}
       scrollRef={review.scrollRef}
+      side={
+        slides.length > 0 && (
+          <PostPreview account={targets[0]?.account} slides={slides} />
+        )
+      }
       actions={
         !tooLate && (
           <Button

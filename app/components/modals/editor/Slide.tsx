@@ -1,6 +1,6 @@
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
 import type {MediaItem} from '@ninefold/core';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, space, type ColorName} from '../../../styles/theme';
 import {Thumbnail} from '../../shared';
@@ -37,16 +37,7 @@ export function Slide({item, number, outline}: SlideProps): ReactElement {
   );
 }
 
-interface SlideRowProps {
-  children: ReactNode;
-}
-
-export function SlideRow({children}: SlideRowProps): ReactElement {
-  return <View style={styles.row}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   number: {position: 'absolute', top: space.xs, left: space.xs},
   outline: {borderWidth: 3, borderRadius: radius.control},
 });

@@ -11,7 +11,7 @@ import {
   type WallTime,
   type Workspace,
 } from '@ninefold/core';
-import * as z from 'zod';
+import {linkedTime} from '../../../lib/helpers/linkedTime';
 import type {EditorParams} from '../../../types/navigation';
 import type {PostEdits, PostForm} from '../../../types/postForm';
 
@@ -51,15 +51,13 @@ export function suggestedTime(
   );
 }
 
-/** The parameters may come from a link, so what makes no sense is left out. */
 export function newForm(
   params: EditorParams,
   accounts: SocialAccount[],
   workspace: Workspace,
   now: number,
 ): PostForm {
-  const day = z.iso.date().safeParse(params.day).data;
-  const time = z.iso.time({precision: -1}).safeParse(params.time).data;
+  const {day, time} = linkedTime(params);
   return {
     accountIds: accounts
       .map(({id}) => id)

@@ -1,6 +1,7 @@
 import type {Post} from '@ninefold/core';
 import {useRef, useState, type RefObject} from 'react';
 import {Keyboard, type LayoutChangeEvent, type ScrollView} from 'react-native';
+import {useMediaItems} from '../../../lib/services/media/useMediaItems';
 import {selectAccounts} from '../../../lib/store/directory';
 import {useAppSelector, useWorkspace} from '../../../lib/store/hooks';
 import {
@@ -13,7 +14,6 @@ import {
   type Subject,
 } from './review';
 import type {FormState} from './usePostForm';
-import {useSlides} from './useSlides';
 
 export interface Review {
   subject: Subject;
@@ -26,9 +26,9 @@ export interface Review {
 }
 
 export function useReview({form, edits}: FormState, post?: Post): Review {
-  const {timezone} = useWorkspace();
+  const {id: workspaceId, timezone} = useWorkspace();
   const accounts = useAppSelector(selectAccounts);
-  const slides = useSlides(form.mediaIds);
+  const slides = useMediaItems(workspaceId, form.mediaIds).items;
   const [lastTry, setLastTry] = useState<{intent: Intent}>();
   const scrollRef = useRef<ScrollView>(null);
   // A browser reports a change of size but not of place, so places are added up from heights.

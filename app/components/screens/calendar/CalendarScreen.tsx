@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import * as z from 'zod';
+import {linkedTime} from '../../../lib/helpers/linkedTime';
 import {selectAccounts} from '../../../lib/store/directory';
 import {useAppSelector} from '../../../lib/store/hooks';
 import {colors} from '../../../styles/theme';
@@ -38,7 +38,7 @@ export function CalendarScreen({
   const [filter, setFilter] = useState<string>();
   // The filter lapses if its account is removed.
   const accountId = accounts.find(({id}) => id === filter)?.id;
-  const chosenDay = z.iso.date().safeParse(route.params?.day).data ?? now.day;
+  const chosenDay = linkedTime(route.params).day ?? now.day;
   const {byDay, undated, emptiness, isLoading, error, reload} =
     useCalendarPosts(chosenDay, view, accountId);
 

@@ -43,7 +43,7 @@ export function PhoneCalendar({
         </View>
         {emptiness === 'period' && <EmptyCalendar />}
         <View style={styles.agenda}>
-          <DayAgenda />
+          {(view === 'week' || !emptiness) && <DayAgenda />}
           <UndatedDrafts drafts={undated} />
         </View>
       </ScrollView>

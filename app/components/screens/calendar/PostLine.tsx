@@ -9,7 +9,7 @@ import {
   usePostButton,
   WaitingLabel,
 } from '../../shared';
-import {Text, Touchable} from '../../ui';
+import {Icon, Text, Touchable} from '../../ui';
 
 interface PostLineProps {
   post: ShownPost;
@@ -18,7 +18,7 @@ interface PostLineProps {
 /** A post in a wide month's day. */
 export function PostLine({post}: PostLineProps): ReactElement {
   const {button, account, time} = usePostButton(post);
-  const {label, tone} = statusLook(post);
+  const {label, icon, tone} = statusLook(post);
   const {ink, ground} = tones[tone];
   return (
     <Touchable
@@ -26,7 +26,7 @@ export function PostLine({post}: PostLineProps): ReactElement {
       style={[styles.line, {backgroundColor: colors[ground]}]}>
       <View style={styles.row}>
         <View>
-          <PostThumbnail post={post} size={34} />
+          <PostThumbnail post={post} size={32} />
           {account && (
             <View style={styles.network}>
               <NetworkIcon network={account.network} size={12} color="text" />
@@ -41,9 +41,19 @@ export function PostLine({post}: PostLineProps): ReactElement {
             variant="tiny"
             color={ink}
             numberOfLines={1}
-            style={styles.status}>
-            {label}
+            style={styles.plain}>
+            {account?.handle}
           </Text>
+          <View style={styles.status}>
+            <Icon icon={icon} size={10} color={ink} />
+            <Text
+              variant="tiny"
+              color={ink}
+              numberOfLines={1}
+              style={styles.plain}>
+              {label}
+            </Text>
+          </View>
         </View>
       </View>
       <WaitingLabel post={post} color={ink} />
@@ -69,5 +79,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   words: {flex: 1},
-  status: {fontWeight: '400'},
+  plain: {flexShrink: 1, fontWeight: '400'},
+  status: {flexDirection: 'row', alignItems: 'center', gap: 2},
 });

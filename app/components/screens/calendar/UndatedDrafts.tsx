@@ -6,6 +6,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, space} from '../../../styles/theme';
 import {PostCard} from '../../shared';
 import {Button, Text, useLayout} from '../../ui';
+import {DraftChip} from './DraftChip';
 
 const mostShown = 10;
 
@@ -23,12 +24,11 @@ export function UndatedDrafts({
   if (drafts.length === 0) {
     return null;
   }
+  const Draft = wide ? DraftChip : PostCard;
   const cards = (
     <>
       {drafts.slice(0, mostShown).map(post => (
-        <View key={post.id} style={wide && styles.shelved}>
-          <PostCard post={post} />
-        </View>
+        <Draft key={post.id} post={post} />
       ))}
       {drafts.length > mostShown && (
         <Button
@@ -41,7 +41,11 @@ export function UndatedDrafts({
   );
   return (
     <View style={[styles.spaced, wide ? styles.shelf : styles.list]}>
-      <Text variant={wide ? 'label' : 'heading'} role="heading" aria-level={2}>
+      <Text
+        variant={wide ? 'label' : 'heading'}
+        role="heading"
+        aria-level={2}
+        style={wide && styles.shelfName}>
         {t('calendar.undated')}
       </Text>
       {wide ? (
@@ -59,10 +63,12 @@ const styles = StyleSheet.create({
   spaced: {gap: space.sm},
   list: {marginTop: space.xl},
   shelf: {
+    flexDirection: 'row',
+    alignItems: 'center',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  shelved: {width: 320},
+  shelfName: {maxWidth: 96},
 });

@@ -53,7 +53,7 @@ export function WideDay({date}: DayCellProps): ReactElement | null {
 const styles = StyleSheet.create({
   day: {
     flexGrow: 1,
-    minHeight: 128,
+    minHeight: 120,
     alignSelf: 'stretch',
     borderRightWidth: 1,
     borderBottomWidth: 1,

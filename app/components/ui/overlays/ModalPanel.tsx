@@ -14,6 +14,8 @@ import {Text} from '../Text';
 import {FormScrollView} from '../FormScrollView';
 import {useLayout} from '../useLayout';
 
+const sideWidth = 360;
+
 export interface ModalPanelProps {
   title: string;
   subtitle?: string;
@@ -27,6 +29,8 @@ export interface ModalPanelProps {
   /** False gives a bare body of a fixed height, for a list or a web page. */
   scroll?: boolean;
   scrollRef?: RefObject<ScrollView | null>;
+  /** A column beside the body, on a wide screen only. */
+  side?: ReactNode;
   /** The dialog's width on a wide screen. */
   width?: number;
   children: ReactNode;
@@ -41,14 +45,20 @@ export function ModalPanel({
   footer,
   scroll = true,
   scrollRef,
+  side,
   width = 600,
   children,
 }: ModalPanelProps): ReactElement {
   const {t} = useTranslation();
   const {wide} = useLayout();
   const insets = useSafeAreaInsets();
+  const hasSide = wide && Boolean(side);
   const shape = wide
-    ? [styles.dialog, !scroll && styles.tall, {width}]
+    ? [
+        styles.dialog,
+        !scroll && styles.tall,
+        {width: hasSide ? width + sideWidth : width},
+      ]
     : [
         styles.page,
         {
@@ -83,12 +93,15 @@ export function ModalPanel({
         </View>
         {notices}
         {scroll ? (
-          <FormScrollView
-            ref={scrollRef}
-            style={styles.body}
-            contentContainerStyle={styles.column}>
-            {children}
-          </FormScrollView>
+          <View style={styles.columns}>
+            {hasSide && <View style={styles.side}>{side}</View>}
+            <FormScrollView
+              ref={scrollRef}
+              style={[styles.page, styles.body]}
+              contentContainerStyle={styles.column}>
+              {children}
+            </FormScrollView>
+          </View>
         ) : (
           <View style={[styles.page, styles.body]}>{children}</View>
         )}
@@ -127,6 +140,15 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
   },
   titles: {flex: 1},
+  columns: {flexGrow: 1, flexShrink: 1, flexDirection: 'row'},
+  side: {
+    width: sideWidth,
+    overflow: 'hidden',
+    padding: space.lg,
+    borderRightWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.well,
+  },
   body: {backgroundColor: colors.page},
   column: {flexGrow: 1, gap: space.lg, padding: space.lg},
   footer: {
