@@ -8,11 +8,18 @@ import {
 } from '@ninefold/core';
 import type {Api} from '../../app/lib/api/api';
 import {createHttpApi} from '../../app/lib/api/httpApi';
+import type {Send} from '../../app/lib/api/send';
 import {createClient} from '../../dev/client';
 import {drawPhoto} from '../../dev/pictures/artwork';
 import {createFakeApi} from '../fake/fakeApi';
 import {addFakeMedia} from '../fake/media';
 import {stackForFile} from '../support/stackForFile';
+
+// Node has no XMLHttpRequest.
+const sendByFetch: Send = async (url, outgoing) => {
+  const response = await fetch(url, outgoing);
+  return {status: response.status, text: await response.text()};
+};
 
 // Node 20 has no WebSocket of its own.
 Object.assign(globalThis, {WebSocket});
@@ -95,11 +102,13 @@ export function onBothBackends(
   describe('the server', () => {
     const stack = stackForFile();
     tests(() =>
-      startTeam(createHttpApi(stack.url), async (token, workspaceId, size) =>
-        createClient(stack.url, token).upload({
-          workspaceId,
-          file: await drawPhoto(size),
-        }),
+      startTeam(
+        createHttpApi(stack.url, sendByFetch),
+        async (token, workspaceId, size) =>
+          createClient(stack.url, token).upload({
+            workspaceId,
+            file: await drawPhoto(size),
+          }),
       ),
     );
   });
