@@ -91,8 +91,8 @@ export const manual = {
     button: 'Snooze',
     title: 'Snooze this post',
     message: 'Its approvers are reminded again.',
-    10: 'For 10 minutes',
-    60: 'For an hour',
+    for10: 'For 10 minutes',
+    for60: 'For an hour',
   },
   link: {
     askTitle: 'Did it go out?',

@@ -1,4 +1,9 @@
-import {notFound, type HandChange, type HandScene} from '@ninefold/core';
+import {
+  fromNow,
+  notFound,
+  type HandChange,
+  type HandScene,
+} from '@ninefold/core';
 import {eq} from 'drizzle-orm';
 import type {Queryable} from '../db/database';
 import {accounts} from '../db/schema/accounts';
@@ -43,7 +48,7 @@ export async function actOnPost(
   if (plan) {
     await awaitFollowUp(tx, [postId], plan);
   }
-  if (change.handledBy || change.snoozedUntil) {
+  if (change.handledBy || (change.snoozedUntil ?? '') > fromNow()) {
     const ownerWasTold = post.status === 'notified' && !post.followUp;
     await alertUsers(
       tx,

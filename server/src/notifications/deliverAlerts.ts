@@ -52,6 +52,7 @@ function needsMail(alert: Alert, tries: Try[]): boolean {
 /** Pushes and e-mails. Who may be told is read at each try, as a sign-out can come between two. */
 export const deliverAlerts: Task<{alerts: Alert[]; retries: number}> = {
   name: 'deliverAlerts',
+  isUrgent: true,
   async run(services, {alerts: queued, retries}) {
     const {db, settings} = services;
     const alerts = await stillWanted(db, queued);

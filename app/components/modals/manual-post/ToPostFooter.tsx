@@ -66,7 +66,7 @@ export function ToPostFooter({
             {snoozeMinutes.map(minutes => (
               <Row
                 key={minutes}
-                title={t(`manual.snooze.${minutes}`)}
+                title={t(`manual.snooze.for${minutes}`)}
                 trailing={<Text color="quiet">{timeIn(minutes)}</Text>}
                 onPress={() => snooze(minutes)}
               />
