@@ -3,7 +3,7 @@ import express from 'express';
 import multer from 'multer';
 import sharp from 'sharp';
 import twitterText from 'twitter-text';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {Answer, Incoming} from '../network/api';
 import type {Account} from '../network/registry';
 import {refuse} from './errors';

@@ -7,6 +7,8 @@ import type {Services} from '../services';
 import {renewToken} from './tokens/renewToken';
 import {credentialsOf} from './tokens/tokenColumns';
 
+const ONE_CALL_MS = MINUTE_MS;
+
 export type AccountWithToken = Pick<
   AccountRow,
   'id' | 'network' | 'externalId' | 'handle' | 'tokenStatus' | 'sealedTokens'
@@ -20,7 +22,7 @@ export async function withAccess<Value>(
   services: Services,
   account: AccountWithToken,
   call: (access: AccountAccess) => Promise<NetworkResult<Value>>,
-  neededForMs = MINUTE_MS,
+  neededForMs = ONE_CALL_MS,
 ): Promise<NetworkResult<Value>> {
   const stored = credentialsOf(services.settings, account);
   if (!stored.ok) {
@@ -34,12 +36,18 @@ export async function withAccess<Value>(
   if (!renew || !refreshToken) {
     return callWith(stored.value);
   }
-  if (!expiresAt || expiresAt.getTime() > Date.now() + neededForMs) {
+  const leftMs = (expiresAt?.getTime() ?? Infinity) - Date.now();
+  const endsSoon = leftMs <= neededForMs;
+  if (!endsSoon) {
     const result = await callWith(stored.value);
     if (result.ok || result.fault.code !== 'token_refused') {
       return result;
     }
   }
   const renewed = await renewToken(services, id, stored.value, renew);
-  return renewed.ok ? callWith(renewed.value) : renewed;
+  if (renewed.ok) {
+    return callWith(renewed.value);
+  }
+  // An early refresh that fails need not hold up a token that still works.
+  return endsSoon && leftMs > ONE_CALL_MS ? callWith(stored.value) : renewed;
 }

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** A web address to which paths are added, so a closing slash is dropped. */
 export const addressSetting = z

@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {drawVideo} from '../../../dev/pictures/video';
 import {instagramForFile} from './instagramForFile';
-import {faultOf, inMs, valueOf} from './support';
+import {faultOf, inMs, networksFor, valueOf} from './support';
 
 const {instagram, adapter, slide, photo, newPost} = await instagramForFile();
 
@@ -107,7 +107,7 @@ describe('check', () => {
     const prepared = await post.ready();
     instagram.failNext({call: 'publish', error, yetDone});
     expect(faultOf(await post.commit(prepared)).action).toBe('check');
-    return {...post, look: () => post.check(prepared)};
+    return {...post, prepared, look: () => post.check(prepared)};
   }
 
   test('finds a post published despite an error, whose container still says FINISHED', async () => {
@@ -148,11 +148,21 @@ describe('check', () => {
     expect(valueOf(await post.look()).matches).toHaveLength(2);
   });
 
-  test('copes with a list that has no captions', async () => {
+  test('takes a post without a caption only under Instagram Login, whose lists may lack them', async () => {
     instagram.configure({listCaptions: false});
-    expect(
-      valueOf(await (await sendUnclearly('spam')).look()).matches,
-    ).toHaveLength(1);
+    const {access, caption, prepared, look} = await sendUnclearly('spam');
+    expect(valueOf(await look()).matches).toEqual([]);
+    const {publisher} = networksFor({
+      ...instagram.env,
+      INSTAGRAM_LOGIN: 'instagram',
+    }).photo;
+    const sighting = await publisher.check(
+      access,
+      caption,
+      prepared,
+      new Date(),
+    );
+    expect(valueOf(sighting).matches).toHaveLength(1);
   });
 
   test.each(['list', 'status'] as const)(

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {and, eq} from 'drizzle-orm';
-import type {Network} from '@ninefold/core';
+import {and, eq, or} from 'drizzle-orm';
+import {NEEDS_RECONNECTING, type Network} from '@ninefold/core';
 import {theRow, type Queryable} from '../../db/database';
 import {accounts, type AccountRow} from '../../db/schema/accounts';
 import {posts} from '../../db/schema/posts';
@@ -8,6 +8,7 @@ import {queueImports} from '../../feed/importing/importPosts';
 import {addJobs} from '../../jobs/queue';
 import type {Grant, Profile} from '../../networks/network';
 import {savePost} from '../../posts/savePosts';
+import {neverTried} from '../../publishing/postHooks';
 import type {Settings} from '../../settings';
 import {announceAccounts} from '../announceAccounts';
 import {copyProfile} from '../copyProfile';
@@ -25,8 +26,8 @@ export interface GrantedAccount {
   profile: Profile;
 }
 
-/** Scheduled posts that are Notify only because the token had expired. */
-async function returnPostsToAuto(
+/** Scheduled posts that the expiry made Notify, or kept from being prepared, start afresh as Auto. */
+async function resumePosts(
   tx: Queryable,
   userId: string,
   accountId: string,
@@ -38,14 +39,17 @@ async function returnPostsToAuto(
       and(
         eq(posts.accountId, accountId),
         eq(posts.status, 'scheduled'),
-        eq(posts.publishMode, 'notify'),
+        or(
+          eq(posts.publishMode, 'notify'),
+          eq(posts.errorCode, NEEDS_RECONNECTING),
+        ),
         eq(posts.byHand, false),
       ),
     )
     .orderBy(posts.id)
     .for('no key update');
   for (const post of rows) {
-    await savePost(tx, userId, post, {publishMode: 'auto'});
+    await savePost(tx, userId, post, {...neverTried, publishMode: 'auto'});
   }
 }
 
@@ -79,7 +83,7 @@ export async function saveAccount(
       })
       .returning(),
   );
-  await returnPostsToAuto(tx, userId, account.id);
+  await resumePosts(tx, userId, account.id);
   await addJobs(tx, copyProfile, [
     {payload: {accountId: account.id, ...profile}},
   ]);

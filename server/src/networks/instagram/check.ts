@@ -14,12 +14,14 @@ function comparable(caption: string): string {
 }
 
 function lookAlikes(
+  {promisesCaptions}: Graph,
   posts: ExistingPost[],
   sent: Pick<ExistingPost, 'caption' | 'mediaType'>,
   sentAt: Date,
 ): ExistingPost[] {
   // Under Instagram Login the list may come without captions; time and type then decide.
-  const showsCaptions = posts.some(post => post.caption !== '');
+  const showsCaptions =
+    promisesCaptions || posts.some(post => post.caption !== '');
   return posts.filter(
     post =>
       post.publishedAt.getTime() >= sentAt.getTime() - CLOCK_SKEW_MS &&
@@ -43,6 +45,7 @@ export async function check(
   ]);
   const knownLive = status.ok && status.value === 'PUBLISHED';
   const matches = lookAlikes(
+    graph,
     list.ok ? list.value.items : [],
     {caption, mediaType},
     sentAt,

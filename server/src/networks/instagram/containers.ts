@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import type {AccountAccess, Prepared} from '../publisher';
 import {faulted, mapResult, succeeded, type NetworkResult} from '../result';
 import {CONTAINER_LOST, containerFault} from './errors';

@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '@ninefold/core';
-import {z} from 'zod';
+import * as z from 'zod';
 import {inDoubt, type Fault} from '../result';
 
 interface Row extends Fault {

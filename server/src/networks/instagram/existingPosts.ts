@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import type {AccountAccess} from '../publisher';
 import {mapResult, type NetworkResult} from '../result';
 import type {Graph} from './graph';

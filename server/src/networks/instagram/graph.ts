@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import type {TokenAccess} from '../network';
 import {Pauses} from '../pauses';
 import {faulted, succeeded, type NetworkResult} from '../result';
@@ -40,7 +40,11 @@ function blockedForMs({headers}: Reply): number | undefined {
 export class Graph {
   private readonly pauses = new Pauses();
 
-  constructor(readonly url: string) {}
+  constructor(
+    readonly url: string,
+    /** Meta documents `caption` for graph.facebook.com alone. */
+    readonly promisesCaptions: boolean,
+  ) {}
 
   get<Value>(
     access: TokenAccess,

@@ -29,7 +29,10 @@ const LOGINS = {
 
 export function createInstagram(settings: InstagramSettings): InstagramAdapter {
   const login = LOGINS[settings.INSTAGRAM_LOGIN];
-  const graph = new Graph(settings.INSTAGRAM_GRAPH_URL ?? login.url);
+  const graph = new Graph(
+    settings.INSTAGRAM_GRAPH_URL ?? login.url,
+    settings.INSTAGRAM_LOGIN === 'unified',
+  );
   return {
     name: 'Instagram',
     isSetUp: Boolean(

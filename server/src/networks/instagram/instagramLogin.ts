@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import type {Credentials, Grant} from '../network';
 import {mapResult, type NetworkResult} from '../result';
 import {formPost, withQuery} from '../send';

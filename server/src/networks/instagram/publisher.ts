@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import type {NetworkPublisher} from '../publisher';
 import {faulted, mapResult} from '../result';
 import {check} from './check';

@@ -1,5 +1,5 @@
 import {createHmac, timingSafeEqual} from 'node:crypto';
-import {z} from 'zod';
+import * as z from 'zod';
 import {parseJson} from '../send';
 
 const payloadSchema = z.object({user_id: z.string().min(1)});

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import type {Credentials, Grant, SignIn} from '../network';
 import {allResults, mapResult, succeeded, type NetworkResult} from '../result';
 import {withQuery} from '../send';

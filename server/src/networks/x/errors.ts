@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '@ninefold/core';
-import {z} from 'zod';
+import * as z from 'zod';
 import {inDoubt, type Fault} from '../result';
 
 interface Row extends Fault {
@@ -98,6 +98,10 @@ const problemSchema = z.object({
   errors: z.array(z.object({message: z.string().optional()})).optional(),
 });
 
+function toFault({status: _status, body: _body, ...fault}: Row): Fault {
+  return fault;
+}
+
 export function replyFault(
   status: number,
   json: unknown,
@@ -109,8 +113,7 @@ export function replyFault(
       candidate.status === status && (candidate.body?.test(text) ?? true),
   );
   if (row) {
-    const {status: _status, body: _body, ...fault} = row;
-    return fault;
+    return toFault(row);
   }
   // A problem with the idempotency key means that X has met this post before.
   if (text.includes('problems/idempotency-')) {

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {CLOCK_SKEW_MS, type AccountAccess, type Prepared} from '../publisher';
 import {mapResult, type NetworkResult} from '../result';
 import {bearer, withQuery} from '../send';

@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {z} from 'zod';
+import * as z from 'zod';
 import {expiryAfter, type NetworkAdapter} from '../network';
 import {mapResult} from '../result';
 import {bearer, formPost, withQuery} from '../send';

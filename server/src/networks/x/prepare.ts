@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import sharp from 'sharp';
 import {FormData} from 'undici';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {
   AccountAccess,
   PostContent,

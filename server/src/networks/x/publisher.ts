@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import type {AccountAccess, NetworkPublisher} from '../publisher';
 import {mapResult, succeeded} from '../result';
 import {bearer} from '../send';

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {addressSetting} from '../addressSetting';
 
 export const xSettings = z.object({
