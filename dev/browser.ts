@@ -3,16 +3,33 @@ import {existsSync} from 'node:fs';
 import {mkdtemp} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {delimiter, join, resolve} from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {promisify} from 'node:util';
 
 export type BrowserEntry = 'production' | 'dev';
 
+// Vite runs one build of a project at a time, so this waits for any other to end.
+async function buildInTurn(cwd: string, outDir: string): Promise<void> {
+  try {
+    await promisify(execFile)('npx', ['vite', 'build', '--outDir', outDir], {
+      cwd,
+    });
+  } catch (error) {
+    if (!String(error).includes('Found another Vite build')) {
+      throw error;
+    }
+    await sleep(2000 + Math.random() * 2000);
+    await buildInTurn(cwd, outDir);
+  }
+}
+
 /** Builds the browser app into a new folder, which the caller removes. */
 export async function buildBrowserApp(entry: BrowserEntry): Promise<string> {
   const folder = await mkdtemp(join(tmpdir(), 'ninefold-app-'));
-  await promisify(execFile)('npx', ['vite', 'build', '--outDir', folder], {
-    cwd: resolve(import.meta.dirname, entry === 'dev' ? '.' : '../app'),
-  });
+  await buildInTurn(
+    resolve(import.meta.dirname, entry === 'dev' ? '.' : '../app'),
+    folder,
+  );
   return folder;
 }
 
