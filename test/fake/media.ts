@@ -47,6 +47,11 @@ function announced({announce, workspaceId}: FakeCall, item: MediaItem) {
 
 export const mediaHandlers: FakeHandlers = {
   listMedia({workspaceId, ids, cursor, limit, ...filter}, {data}) {
+    for (const item of data.media) {
+      item.usedCount = data.posts.filter(post =>
+        post.mediaIds.includes(item.id),
+      ).length;
+    }
     const rest = data.media
       .filter(
         item =>

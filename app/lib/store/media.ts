@@ -75,7 +75,7 @@ const STORED_CHARACTERS = 500_000;
 
 /** What upcoming posts need, then the newest. */
 export const storedMedia = createTransform(
-  (byId: ById<MediaItem>, key, state: MediaState) => {
+  (byId: ById<MediaItem>, key, state: Partial<MediaState>) => {
     const needed = new Set(state.neededIds);
     return boundedById<MediaItem>(STORED_CHARACTERS, ({id, createdAt}) =>
       needed.has(id) ? Number.MIN_SAFE_INTEGER : -Date.parse(createdAt),

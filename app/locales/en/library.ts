@@ -71,7 +71,7 @@ export const library = {
   },
   picker: {
     title: 'Add media',
-    hint: 'Pick in the order of the slides',
+    hint: 'Pick in slide order',
     picked: '{{count}} selected',
     pending_one: '{{count}} upload has not arrived yet',
     pending_other: '{{count}} uploads have not arrived yet',
@@ -80,7 +80,7 @@ export const library = {
   },
   crop: {
     title: 'Crop',
-    hint: 'Move the frame. The original stays in the Library.',
+    hint: 'Move the frame. The original is kept.',
     shape: 'Shape',
     frame: 'Crop frame',
     slides: 'Photos',

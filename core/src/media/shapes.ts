@@ -24,10 +24,11 @@ function inWholePixels(exact: PixelSize, ratio: number): PixelSize {
   const width = Math.max(1, Math.round(exact.width));
   const height = Math.max(1, Math.round(exact.height));
   const drift = sideOfRange(width / height) - sideOfRange(ratio);
-  return {
-    width: drift > 0 ? Math.max(1, width - 1) : width,
-    height: drift < 0 ? Math.max(1, height - 1) : height,
-  };
+  const side = drift > 0 ? 'width' : 'height';
+  const size = {width, height};
+  return drift === 0 || size[side] === 1
+    ? size
+    : inWholePixels({...size, [side]: size[side] - 1}, ratio);
 }
 
 export function scaleSize({width, height}: PixelSize, by: number): PixelSize {
@@ -53,10 +54,14 @@ export function cropArea(
   };
 }
 
+const ROUNDING_PIXELS = 3;
+
 /** Whether cropping would trim no more than rounding does. */
 export function hasShape(photo: PixelSize, shape: CropShape): boolean {
   const {x, y} = cropArea(photo, shape, 1);
-  return x + y <= 1 && sideOfRange(photo.width / photo.height) === 0;
+  return (
+    x + y <= ROUNDING_PIXELS && sideOfRange(photo.width / photo.height) === 0
+  );
 }
 
 /** The shape that cuts least away. */

@@ -10,6 +10,8 @@ export async function migrateDatabase(db: Database): Promise<void> {
     await turn.query(
       "select pg_advisory_lock(hashtext('ninefold migrations'))",
     );
+    // Label search is indexed by it. drizzle-kit writes no extensions.
+    await turn.query('create extension if not exists pg_trgm');
     await migrate(db, {migrationsFolder: MIGRATIONS_DIR});
     await runMigrations({pgPool: db.$client});
   } finally {

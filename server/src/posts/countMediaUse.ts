@@ -1,6 +1,7 @@
 import {eq, sql} from 'drizzle-orm';
 import type {Queryable} from '../db/database';
 import {media} from '../db/schema/media';
+import {releaseItems} from '../media/cleanUp';
 import type {PostChange} from './savePosts';
 
 /** Keeps each item's `usedCount`, and returns the items whose count moved. */
@@ -24,7 +25,7 @@ export async function countMediaUse(
   if (moves.length === 0) {
     return [];
   }
-  return tx
+  const recounted = await tx
     .update(media)
     .set({usedCount: sql`${media.usedCount} + moves.step`})
     .from(
@@ -32,4 +33,15 @@ export async function countMediaUse(
     )
     .where(eq(media.id, sql`moves.id`))
     .returning({id: media.id, workspaceId: media.workspaceId});
+
+  // A deleted item's thumbnail is kept only while a post shows it.
+  const present = new Set(recounted.map(({id}) => id));
+  const deleted = changes
+    .flatMap(({before}) => before ?? [])
+    .flatMap(({workspaceId, mediaIds}) =>
+      mediaIds.map(id => ({id, workspaceId})),
+    )
+    .filter(({id}) => steps.get(id) !== 0 && !present.has(id));
+  await releaseItems(tx, deleted);
+  return recounted;
 }

@@ -51,19 +51,26 @@ export function CropFrame({
   const step = (name: string): void => moveTo(position + (moves[name] ?? 0));
   const pointOf = ({nativeEvent}: GestureResponderEvent): number =>
     isSideways ? nativeEvent.pageX : nativeEvent.pageY;
+  const asSlider = Platform.select<object>({
+    web: {
+      role: 'slider',
+      tabIndex: 0,
+      onKeyDown: ({key}: {key: string}) => step(key),
+    },
+    // VoiceOver adjusts it only under this name.
+    default: {accessibilityRole: 'adjustable'},
+  });
 
   return (
     <View
       accessible
-      role="slider"
-      tabIndex={0}
       aria-label={t('library.crop.frame')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(position * 100)}
       accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
       onAccessibilityAction={({nativeEvent}) => step(nativeEvent.actionName)}
-      onKeyDown={({nativeEvent}) => step(nativeEvent.key)}
+      {...asSlider}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={event => {

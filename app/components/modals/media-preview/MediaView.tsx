@@ -3,7 +3,7 @@ import {MEGABYTE, type MediaItem} from '@ninefold/core';
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {clipLength, codecWarning} from '../../../lib/helpers/mediaWords';
 import {usePlatform} from '../../../lib/platform/context';
 import {radius, space} from '../../../styles/theme';
@@ -19,6 +19,7 @@ interface MediaViewProps {
 export function MediaView({item}: MediaViewProps): ReactElement {
   const {t} = useTranslation();
   const {VideoPlayer} = usePlatform();
+  const screen = useWindowDimensions();
   // A video must not play on under a post that was opened from here.
   const isInFront = useIsFocused();
   const [cannotPlay, setCannotPlay] = useState(false);
@@ -39,15 +40,15 @@ export function MediaView({item}: MediaViewProps): ReactElement {
   ];
   return (
     <View style={styles.column}>
-      {item.type === 'photo' ? (
-        <Stage picture={item} style={styles.stage}>
+      <Stage
+        picture={item}
+        style={[styles.stage, {maxHeight: screen.height / 2}]}>
+        {item.type === 'photo' ? (
           <View accessible role="img" aria-label={name} style={styles.fill}>
             <WholePhoto photo={item} />
           </View>
-        </Stage>
-      ) : (
-        <Stage picture={item} style={styles.stage}>
-          {isInFront && (
+        ) : (
+          isInFront && (
             <VideoPlayer
               autoPlay
               uri={item.url}
@@ -56,9 +57,9 @@ export function MediaView({item}: MediaViewProps): ReactElement {
               onError={() => setCannotPlay(true)}
               style={styles.fill}
             />
-          )}
-        </Stage>
-      )}
+          )
+        )}
+      </Stage>
       <Text variant="small" color="quiet" centered>
         {facts.filter(Boolean).join(' · ')}
       </Text>

@@ -7,7 +7,7 @@ import {usePlatform} from '../../../lib/platform/context';
 import type {Loading} from '../../../lib/services/useLoad';
 import {selectIsOnline} from '../../../lib/store/connection';
 import {useAppSelector} from '../../../lib/store/hooks';
-import {EmptyState, ErrorState, LoadingState} from '../../ui';
+import {EmptyState, ErrorState, LoadingState, useLayout} from '../../ui';
 
 interface EmptyLibraryProps {
   loading: Loading;
@@ -24,6 +24,7 @@ export function EmptyLibrary({
 }: EmptyLibraryProps): ReactElement {
   const {t} = useTranslation();
   const {DropZone} = usePlatform();
+  const canDrop = useLayout().wide && DropZone !== null;
   const isOnline = useAppSelector(selectIsOnline);
   const isFiltered = Boolean(
     filter.type ?? filter.usage ?? filter.search?.trim(),
@@ -51,7 +52,7 @@ export function EmptyLibrary({
       icon={faImages}
       title={t('library.empty.title')}
       message={t(
-        DropZone ? 'library.empty.messageWithDrop' : 'library.empty.message',
+        canDrop ? 'library.empty.messageWithDrop' : 'library.empty.message',
       )}
       action={{label: t('library.empty.action'), onPress: onUpload}}
     />

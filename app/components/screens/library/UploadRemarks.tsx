@@ -27,7 +27,7 @@ export function UploadRemarks(): ReactElement | null {
       flush
       tone={shown.some(({tone}) => tone === 'danger') ? 'danger' : 'warning'}
       icon={faTriangleExclamation}
-      message={lines.join('\n')}
+      message={lines.join('\n\n')}
       onDismiss={() => dispatch(remarksDismissed(shown.map(({id}) => id)))}
     />
   );

@@ -1,6 +1,6 @@
 import {ApiError, MINUTE_MS, type MediaItem} from '@ninefold/core';
 import {i18n} from '../../../locales';
-import {asApiError, localError} from '../../api/failures';
+import {asApiError} from '../../api/failures';
 import type {Files} from '../../platform/files';
 import {mediaReceived} from '../../store/media';
 import {selectToken, signedOut} from '../../store/session';
@@ -39,9 +39,6 @@ export async function sendFile(
 ): Promise<MediaItem> {
   const token = selectToken(store.getState());
   const form = await formOf(platform.files, parcel);
-  if (stop.signal.aborted) {
-    throw localError('unreachable');
-  }
   let patience = setTimeout(() => stop.abort(), STALL_MS);
   const isSameSession = (): boolean => selectToken(store.getState()) === token;
   try {

@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import {Worker} from 'node:worker_threads';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import type {PixelSize} from '@ninefold/core';
+import {MINUTE_MS, type PixelSize} from '@ninefold/core';
 
 interface Pixels extends PixelSize {
   data: Uint8ClampedArray;
@@ -10,6 +10,7 @@ interface Pixels extends PixelSize {
 
 // Decoding holds about 15 MB for each megapixel.
 const oneAtATime = pLimit(1);
+const DECODE_TIMEOUT_MS = MINUTE_MS;
 
 /** A thread for each file, as ending it is the only way to get the decoder's memory back. */
 async function decodeInThread(path: string): Promise<Pixels> {
@@ -21,7 +22,9 @@ async function decodeInThread(path: string): Promise<Pixels> {
     stdout: true,
   });
   try {
-    const [pixels] = await once(thread, 'message');
+    const [pixels] = await once(thread, 'message', {
+      signal: AbortSignal.timeout(DECODE_TIMEOUT_MS),
+    });
     return pixels as Pixels;
   } finally {
     await thread.terminate();

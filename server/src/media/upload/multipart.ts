@@ -49,7 +49,11 @@ export function readFields(
         parts: 12,
       },
       fileFilter(_request, _file, decide) {
-        giveFields(request.body);
+        if ('workspaceId' in request.body) {
+          giveFields(request.body);
+        } else {
+          refuse(malformed());
+        }
         void admission.then(folder => decide(null, folder !== null));
       },
       storage: multer.diskStorage({

@@ -10,6 +10,7 @@ import {
   Mp4OutputFormat,
   Output,
   QTFF,
+  type InputTrack,
 } from 'mediabunny';
 import pLimit from 'p-limit';
 import {fileLimits} from '@ninefold/core';
@@ -26,6 +27,13 @@ const oneAtATime = pLimit(1);
 // What it would print about a file goes to the sender as a refusal.
 Logging.level = LogLevel.Silent;
 
+// The library's own guess, from the first frames, is too low for a screen recording that begins still.
+async function roomInIndex(
+  track: InputTrack,
+): Promise<{maximumPacketCount: number}> {
+  return {maximumPacketCount: (await track.computePacketStats()).packetCount};
+}
+
 /** Copies picture and sound, untouched, into an MP4 with its index first and no tags. */
 async function repack(input: Input, path: string): Promise<void> {
   const picture = await input.getPrimaryVideoTrack();
@@ -37,6 +45,8 @@ async function repack(input: Input, path: string): Promise<void> {
       target: new FilePathTarget(path),
     }),
     tracks: 'primary',
+    video: roomInIndex,
+    audio: roomInIndex,
     // Shrinking spares the edit list that Instagram advises against. A clip that
     // was trimmed on a phone needs its hidden first frames, so it keeps them.
     copy: {mode: 'forced', boundaryPolicy: isTrimmed ? 'expand' : 'shrink'},
