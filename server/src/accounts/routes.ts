@@ -44,9 +44,10 @@ export const accountRoutes: Route[] = [
   route('replaceToken', async call => {
     const {accountId, accessToken} = call.input;
     const account = await findAccountToReconnect(call.db, call, accountId);
-    const {network, externalId} = account;
+    const {network, externalId, handle} = account;
     const grant = await checkPastedToken(call.networks[network], {
       externalId,
+      handle,
       accessToken,
     });
     const profile = profileOf(account, grant);

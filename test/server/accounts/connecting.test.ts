@@ -236,6 +236,10 @@ test('refuses by name a Reconnect with a different account', async () => {
       'That sign-in is for @someone.else. Sign in as @harbor.roastery',
     ),
   );
+  const {accessToken} = stack.instagram.addAccount({handle: 'someone.else'});
+  await expect(
+    team.owner.call('replaceToken', {accountId, accessToken}),
+  ).rejects.toMatchObject(refusal(400, 'not for @harbor.roastery'));
   expect(await accountsOf(team)).toMatchObject([{handle: 'harbor.roastery'}]);
 });
 

@@ -6,7 +6,8 @@ import {useAction} from '../../../lib/services/useAction';
 import {useRuntime} from '../../../lib/services/useRuntime';
 import {accountSaved, selectMembers} from '../../../lib/store/directory';
 import {useAppSelector} from '../../../lib/store/hooks';
-import {Button, Dialog, InlineError, Toggle} from '../../ui';
+import {FormDialog} from '../../forms/FormDialog';
+import {Toggle} from '../../ui';
 
 interface ApproversDialogProps {
   account: SocialAccount;
@@ -35,25 +36,13 @@ export function ApproversDialog({
   });
 
   return (
-    <Dialog
+    <FormDialog
       title={t('accounts.approvers.title', {handle: account.handle})}
       message={t('accounts.approvers.explainer')}
       onClose={onClose}
-      actions={
-        <>
-          <Button
-            variant="secondary"
-            label={t('common.cancel')}
-            onPress={onClose}
-          />
-          <Button
-            label={t('common.save')}
-            busy={save.isBusy}
-            disabled={members.length === 0}
-            onPress={save.run}
-          />
-        </>
-      }>
+      form={save}
+      submitLabel={t('common.save')}
+      disabled={members.length === 0}>
       <View>
         {members.map(({userId, displayName, email}) => (
           <Toggle
@@ -65,7 +54,6 @@ export function ApproversDialog({
           />
         ))}
       </View>
-      {save.error && <InlineError message={save.error.message} />}
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,8 +1,10 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import type {SocialAccount} from '@ninefold/core';
+import {useAppSelector} from '../../../lib/store/hooks';
+import {selectPosts} from '../../../lib/store/shownPosts';
 import {space} from '../../../styles/theme';
 import {accountLabel, useTimeFormat} from '../../shared';
 import {Button, Text} from '../../ui';
@@ -19,7 +21,15 @@ export function ReconnectNotice({account}: ReconnectNoticeProps): ReactElement {
   const navigation = useNavigation();
   const format = useTimeFormat();
   const canReconnect = useMayReconnect(account);
-  const {failed, scheduled} = usePostCounts(account.id).data ?? {};
+  const {data: {failed, scheduled} = {}, reload} = usePostCounts(account.id);
+  // The tab stays open while more posts fail, so it counts again when one changes.
+  const heldStatuses = useAppSelector(state =>
+    selectPosts(state)
+      .filter(post => post.accountId === account.id)
+      .map(post => post.status)
+      .join(),
+  );
+  useEffect(reload, [reload, heldStatuses]);
   const endsAt = account.tokenStatus === 'connected' && account.tokenExpiresAt;
   const sentences = endsAt
     ? [t('accounts.trouble.expiresSoon', {time: format.dayAndTime(endsAt)})]

@@ -4,15 +4,8 @@ import {networkLimits, type SocialAccount} from '@ninefold/core';
 import {useAction} from '../../../lib/services/useAction';
 import {useRuntime} from '../../../lib/services/useRuntime';
 import {accountsLoaded, selectAccounts} from '../../../lib/store/directory';
-import {
-  Banner,
-  Button,
-  Dialog,
-  InlineError,
-  LoadingState,
-  Text,
-  useToast,
-} from '../../ui';
+import {FormDialog} from '../../forms/FormDialog';
+import {Banner, LoadingState, Text, useToast} from '../../ui';
 import {usePostCounts} from './usePostCounts';
 
 interface RemoveAccountDialogProps {
@@ -49,25 +42,13 @@ export function RemoveAccountDialog({
   });
 
   return (
-    <Dialog
+    <FormDialog
       title={t('accounts.remove.title', {handle})}
       onClose={onClose}
-      actions={
-        <>
-          <Button
-            variant="secondary"
-            label={t('common.cancel')}
-            onPress={onClose}
-          />
-          <Button
-            variant="danger"
-            label={t('accounts.remove.confirm')}
-            disabled={!counts}
-            busy={remove.isBusy}
-            onPress={remove.run}
-          />
-        </>
-      }>
+      form={remove}
+      submitLabel={t('accounts.remove.confirm')}
+      destructive
+      disabled={!counts}>
       {isLoading && <LoadingState />}
       {counts && (
         <Text>
@@ -92,7 +73,6 @@ export function RemoveAccountDialog({
           action={{label: t('common.retry'), onPress: reload}}
         />
       )}
-      {remove.error && <InlineError message={remove.error.message} />}
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -20,6 +20,7 @@ function badField(
 function refusalFor(
   {name}: NetworkAdapter,
   {code, action, message}: Fault,
+  handle?: string,
 ): ApiError {
   switch (code) {
     case 'token_refused':
@@ -34,10 +35,15 @@ function refusalFor(
       );
     case 'not_found':
     case 'refused':
-      return badField(
-        'externalId',
-        `This token reaches no ${name} account with that id. Check that the two belong together`,
-      );
+      return handle
+        ? badField(
+            'accessToken',
+            `This token is not for @${handle}. Paste one that is`,
+          )
+        : badField(
+            'externalId',
+            `This token reaches no ${name} account with that id. Check that the two belong together`,
+          );
     default:
       return new ApiError(
         action === 'fail' ? 409 : 502,
@@ -47,9 +53,10 @@ function refusalFor(
   }
 }
 
+/** `handle` is known when the token is to reconnect an account. */
 export async function checkPastedToken(
   adapter: NetworkAdapter,
-  {externalId, accessToken}: TokenAccess,
+  {externalId, accessToken, handle}: TokenAccess & {handle?: string},
 ): Promise<Grant> {
   if (!adapter.acceptToken) {
     throw badField(
@@ -62,7 +69,7 @@ export async function checkPastedToken(
   }
   const accepted = await adapter.acceptToken({externalId, accessToken});
   if (!accepted.ok) {
-    throw refusalFor(adapter, accepted.fault);
+    throw refusalFor(adapter, accepted.fault, handle);
   }
   return accepted.value;
 }

@@ -32,7 +32,7 @@ async function grantFor(
   credentials: Credentials,
 ): Promise<NetworkResult<Grant>> {
   const result = await graph.get(
-    {externalId: 'me', accessToken: credentials.accessToken},
+    credentials,
     'me',
     {fields: 'id,user_id,username,profile_picture_url'},
     meSchema,

@@ -33,7 +33,7 @@ async function assignedIds(
       ...(after && {after}),
     };
     const page = await graph.get(
-      {externalId: 'me', accessToken},
+      {accessToken},
       'me/assigned_instagram_accounts',
       query,
       assignedSchema,
@@ -54,7 +54,7 @@ async function grantFor(
   const {accessToken} = credentials;
   const [ids, systemUser] = await Promise.all([
     assignedIds(graph, accessToken),
-    graph.get({externalId: 'me', accessToken}, 'me', {fields: 'id'}, idSchema),
+    graph.get({accessToken}, 'me', {fields: 'id'}, idSchema),
   ]);
   if (!ids.ok) {
     return ids;
@@ -107,7 +107,7 @@ export function unifiedLogin(graph: Graph, settings: InstagramSettings): Login {
       }
       // Meta describes only this app's tokens; another's works, with its expiry unknown.
       const described = await graph.get(
-        {externalId: appId, accessToken: `${appId}|${appSecret}`},
+        {accessToken: `${appId}|${appSecret}`},
         'debug_token',
         {input_token: pasted.accessToken},
         tokenFactsSchema,
