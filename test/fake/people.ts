@@ -21,7 +21,7 @@ export const peopleHandlers: FakeHandlers = {
       id: randomUUID(),
       email,
       password,
-      displayName: displayName || email,
+      displayName: displayName || email.replace(/@.*/, ''),
       createdAt: fromNow(),
     };
     data.users.push(user);
@@ -39,6 +39,7 @@ export const peopleHandlers: FakeHandlers = {
   signOut(_input, {data, token}) {
     data.userIdByToken.delete(token);
   },
+  getMe: (_input, {user}) => user,
   listWorkspaces: (_input, {data, user}) =>
     wholeList(
       data.workspaces.filter(({id}) =>

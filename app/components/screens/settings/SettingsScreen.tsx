@@ -4,6 +4,7 @@ import {useRuntime} from '../../../lib/services/useRuntime';
 import {OfflineStrip, SyncNotices} from '../../shared';
 import {Screen, Text} from '../../ui';
 import {LeavingSection} from './LeavingSection';
+import {NotificationSettings} from './notifications/NotificationSettings';
 import {PlanSection} from './PlanSection';
 import {WorkspaceSection} from './WorkspaceSection';
 import {YouSection} from './YouSection';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
         </>
       }>
       <WorkspaceSection />
+      <NotificationSettings />
       <YouSection />
       {billing && <PlanSection billing={billing} />}
       <LeavingSection />
