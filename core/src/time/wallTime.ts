@@ -1,4 +1,4 @@
-import {fromZonedTime} from 'date-fns-tz';
+import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
 import {MINUTE_MS} from './durations';
 
 /** What a calendar and a clock show in some timezone: `2027-01-11` and `18:30`. */
