@@ -41,7 +41,7 @@ export async function startWorker(
     startJobRunner(
       services,
       [...tasks, {name: LOOK_NOW, run: () => publisher.sweep()}],
-      timing.jobPollMs,
+      timing,
     );
   const report = (err: unknown): void =>
     services.log.warn({err}, 'The worker lost the database');
@@ -51,7 +51,8 @@ export async function startWorker(
   const stopBeating = repeat(
     timing.heartbeatMs,
     async () => {
-      if (jobs.hasEnded && !isStopping) {
+      if (jobs.isBroken() && !isStopping) {
+        void jobs.stop();
         jobs = await startJobs();
       }
       await database.run(db => beat(db, jobs.poolId, timing.leaseMs));
@@ -71,7 +72,7 @@ export async function startWorker(
 
   return {
     isHealthy: async () =>
-      Date.now() - Math.min(soundAt, jobs.activeAt) < timing.stallMs &&
+      Date.now() - Math.min(soundAt, jobs.activeAt()) < timing.stallMs &&
       database
         .run(db => db.execute(sql`select 1`))
         .then(

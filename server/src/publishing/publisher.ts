@@ -31,7 +31,7 @@ const REST_MS = 25;
 /** Takes every post through its steps. Any number of these share one database. */
 export class Publisher {
   private readonly lanes: Record<LaneName, Lane<Turn>>;
-  /** The posts whose calls are in flight, and when each lease was last set. */
+  /** The posts whose calls are in flight, and since when. */
   private readonly leases = new Map<Turn, number>();
   private readonly record = gathered<Decided>(batch => this.save(batch));
 
@@ -67,12 +67,11 @@ export class Publisher {
       lane.wakeAt(lane.isFailing ? 0 : time - this.leadOf(name));
     }
     const now = Date.now();
-    const {leaseMs} = this.timing;
-    const ageing = [...this.leases].flatMap(([turn, setAt]) =>
-      now - setAt > leaseMs / 3 ? turn : [],
+    const {leaseMs, stepLimitMs} = this.timing;
+    const ageing = [...this.leases].flatMap(([turn, since]) =>
+      now - since > leaseMs / 3 && now - since < stepLimitMs ? turn : [],
     );
     if (ageing.length > 0) {
-      ageing.forEach(turn => this.leases.set(turn, now));
       await this.database.run(db => renewLeases(db, ageing, now + leaseMs));
     }
   }
@@ -117,7 +116,12 @@ export class Publisher {
   private async take(turn: Turn): Promise<void> {
     this.leases.set(turn, Date.now());
     try {
-      const outcome = await takeStep(this.services, this.timing, turn);
+      const outcome = await takeStep(
+        this.services,
+        this.database,
+        this.timing,
+        turn,
+      );
       await this.record({...turn, outcome});
     } finally {
       this.leases.delete(turn);

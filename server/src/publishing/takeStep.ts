@@ -1,4 +1,5 @@
 import {withAccess} from '../accounts/withAccess';
+import type {WorkerDatabase} from '../jobs/workerDatabase';
 import {mediaPath} from '../media/files';
 import type {AccountAccess, NetworkPublisher} from '../networks/publisher';
 import {
@@ -34,10 +35,11 @@ const MEDIA_GONE: Fault = {
 /** Makes one step's network calls, and decides what follows. Never rejects. */
 export async function takeStep(
   services: Services,
+  database: WorkerDatabase,
   timing: Timing,
   {step, post, account, media}: Turn,
 ): Promise<Outcome> {
-  const {db, links, log, networks, settings} = services;
+  const {links, log, networks, settings} = services;
   const network: NetworkPublisher = networks[account.network].publisher;
   const {caption, prepared} = post;
   const moment = (): Moment => ({now: Date.now(), timing});
@@ -90,7 +92,11 @@ export async function takeStep(
           since,
         );
         return seen.ok
-          ? succeeded(await withoutKnownPosts(db, account.id, seen.value))
+          ? succeeded(
+              await database.run(db =>
+                withoutKnownPosts(db, account.id, seen.value),
+              ),
+            )
           : seen;
       });
       return afterCheck(post, result, lookedAt, moment());

@@ -27,6 +27,8 @@ export const publishingTiming = {
   missedAfterMs: 6 * HOUR_MS,
   /** How long a silent worker keeps its posts, its jobs and its locks. */
   leaseMs: 15 * SECOND_MS,
+  /** A step that has hung for this long loses its lease, though its worker lives. */
+  stepLimitMs: 3 * MINUTE_MS,
   sweepMs: SECOND_MS,
 };
 
