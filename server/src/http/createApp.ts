@@ -16,7 +16,7 @@ import {answerErrors, MAX_BODY_MB} from './errorAnswers';
 import type {Route} from './route';
 import {securityHeaders} from './securityHeaders';
 
-export const routes: Route[] = [
+const routes: Route[] = [
   ...authRoutes,
   ...workspaceRoutes,
   ...accountRoutes,
