@@ -36,9 +36,9 @@ export function HandPost({
   const {reminders} = useRuntime();
   const {due, rival, snoozeEnd} = useHandWords(post);
   const {act, refusal} = useHandActions(scene);
-  const slides = usePostSlides(post);
   const isWaiting = isToPost(post, useNow());
   const isMine = isWaiting && mayHandPost(account, member);
+  const slides = usePostSlides(post, isMine);
 
   const remindedAt =
     isWaiting && !snoozeEnd && (post.snoozedUntil ?? post.scheduledAt);

@@ -1,8 +1,15 @@
 import {Image} from 'react-native';
-import {DAY_MS, fromNow, hasComeDue, type MediaItem} from '@ninefold/core';
+import {
+  DAY_MS,
+  fromNow,
+  hasComeDue,
+  type MediaItem,
+  type Post,
+} from '@ninefold/core';
 import {selectDuties, selectUserId, type Duty} from '../../store/duties';
-import {mediaReceived, selectMediaById} from '../../store/media';
+import {selectMediaById} from '../../store/media';
 import type {Basics} from '../basics';
+import {loadMediaItems} from '../media/loadMedia';
 import {loadPosts} from '../posts/loadPosts';
 
 const PLAN_AHEAD_MS = 30 * DAY_MS;
@@ -37,17 +44,13 @@ export async function loadDuties(basics: Basics): Promise<void> {
   );
 }
 
-/** A post's slides in order, read afresh, since their signed links run out. */
 export async function loadSlides(
-  {store, request}: Basics,
-  workspaceId: string,
-  ids: string[],
+  basics: Basics,
+  {workspaceId, mediaIds}: Post,
 ): Promise<MediaItem[]> {
-  if (ids.length > 0) {
-    const {items} = await request('listMedia', {workspaceId, ids});
-    store.dispatch(mediaReceived(items));
-  }
-  return ids.flatMap(id => selectMediaById(store.getState())[id] ?? []);
+  await loadMediaItems(basics, workspaceId, mediaIds);
+  const byId = selectMediaById(basics.store.getState());
+  return mediaIds.flatMap(id => byId[id] ?? []);
 }
 
 export function dueWithinADay({store}: Basics): Duty[] {
@@ -68,7 +71,7 @@ export async function fetchMediaAhead(
   duties: Duty[],
 ): Promise<void> {
   const lists = await Promise.all(
-    duties.map(({post}) => loadSlides(basics, post.workspaceId, post.mediaIds)),
+    duties.map(({post}) => loadSlides(basics, post)),
   );
   const slides = lists.flat();
   await Promise.allSettled([

@@ -15,7 +15,7 @@ export function OpenStep({
   account: {network, handle},
   slides,
   place,
-  progress: {saved = []},
+  progress: {saved = [], trip},
   onProgress,
 }: StepProps): ReactElement {
   const {t} = useTranslation('translation', {keyPrefix: 'manual.steps.open'});
@@ -44,12 +44,13 @@ export function OpenStep({
     if (!(await isStillToPost())) {
       return;
     }
+    // Stored first: Android stops this app's timers as soon as the other one opens.
+    onProgress({trip: 'away'});
     const outcome = await runtime.platform.handOff
       .open({network, caption: post.caption, slides: slides ?? [], saved})
       .catch(() => 'failed' as const);
-    if (outcome === 'opened') {
-      onProgress({trip: 'away'});
-    } else {
+    if (outcome !== 'opened') {
+      onProgress({trip});
       setProblem(t(outcome, names));
     }
   });

@@ -37,8 +37,7 @@ export function SaveStep({
     onBegin();
     onProgress({saved: soFar});
     const outcome = await handOff.save({
-      slides:
-        slides ?? (await loadSlides(runtime, post.workspaceId, post.mediaIds)),
+      slides: slides ?? (await loadSlides(runtime, post)),
       name: account.handle,
       alreadySaved,
       onSaved(slide) {
