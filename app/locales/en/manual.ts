@@ -13,8 +13,9 @@ export const manual = {
   waiting: {
     count_one: '{{count}} post is waiting for you',
     count_other: '{{count}} posts are waiting for you',
-    open_one: 'Post it',
-    open_other: 'List',
+    open: 'Post it',
+    show: 'Show',
+    hide: 'Hide',
     claimed: '{{name}} is posting it',
     snoozed: 'Snoozed until {{time}}',
   },
@@ -56,8 +57,12 @@ export const manual = {
       progress: '{{saved}} of {{count}} saved',
       done_one: 'Saved',
       done_other: '{{count}} of {{count}} saved, in order',
-      already: 'Already saved',
-      again: 'Save again',
+      again: {
+        title: 'Already saved',
+        message:
+          'Save again only if you cannot find it, as that makes a second copy.',
+        confirmLabel: 'Save again',
+      },
       failed:
         'Saving stopped. Check your connection and free space, then tap again for the rest.',
       denied: {
@@ -87,6 +92,7 @@ export const manual = {
   },
   markPosted: 'Mark as posted',
   skip: 'Skip',
+  edit: 'Edit post',
   snooze: {
     button: 'Snooze',
     title: 'Snooze this post',
@@ -96,7 +102,7 @@ export const manual = {
   },
   link: {
     askTitle: 'Did it go out?',
-    askMessage: 'If it is live on @{{handle}}, let the team know.',
+    askMessage: 'Tell the team if it is live on @{{handle}}.',
     notYet: 'Not yet',
     optional: 'Link to the post (optional)',
     label: 'Link to the post',
@@ -117,7 +123,6 @@ export const manual = {
     draftMessage: 'This post was taken off the schedule, so do not post it.',
     auto: 'No longer posted by hand',
     autoMessage: 'This post was set to publish automatically.',
-    edit: 'Edit post',
     next_one: 'Next post',
     next_other: 'Next post ({{count}} waiting)',
   },
@@ -135,13 +140,15 @@ export const manual = {
     offHint: 'Posts still wait in Calendar, and e-mail reminders still come',
     test: 'Send a test',
     localTest: {
-      title: 'Reminders work on this device',
+      title: 'This is a test reminder',
       body: 'You will be told like this when it is time to post.',
     },
     result: {
       pushed: 'Sent. It should arrive in a moment.',
       local:
-        'Shown by this device. Without push, it hears of new posts when Ninefold next syncs.',
+        'Shown by this device itself, as push is not set up. It hears of new posts whenever Ninefold syncs.',
+      inAppOnly:
+        'It shows only inside Ninefold, as notifications are not allowed.',
       failed:
         'The push could not be delivered. Try again, or tell whoever runs your server.',
     },

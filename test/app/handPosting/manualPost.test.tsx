@@ -239,7 +239,7 @@ test('permission is asked for once a post gives a reason, and Settings warns of 
   expect(openSettings).toHaveBeenLastCalledWith('exactAlarms');
   await press('Send a test');
   expect([...device.shown.values()]).toMatchObject([
-    {title: 'Reminders work on this device'},
+    {title: 'This is a test reminder'},
   ]);
 
   await happen(() =>

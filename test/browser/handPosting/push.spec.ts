@@ -95,6 +95,7 @@ test('acceptance 4: Notify post', async ({
     await expect(page.getByText('3 of 3 saved, in order')).toBeVisible();
     await button(page, 'Save media to phone').click();
     await expect(page.getByText('Already saved')).toBeVisible();
+    await button(page, 'Cancel').click();
     await expect
       .poll(() => downloads.map(download => download.suggestedFilename()))
       .toEqual([
@@ -162,4 +163,36 @@ test('Send a test comes through the gateway, and with the toggle off a post only
     .poll(() => stack.mail.received(team.owner.user.email))
     .toHaveLength(1);
   expect(stack.push.received(token)).toMatchObject([{message: {kind: 'test'}}]);
+});
+
+test('where notifications are allowed, push and live channel make one, and its click opens the post', async ({
+  page,
+  open,
+  stack,
+  team,
+}) => {
+  await page.context().grantPermissions(['notifications']);
+  await page.addInitScript(`
+    window.shown = [];
+    window.Notification = class extends Notification {
+      constructor(...values) {
+        shown.push(super(...values));
+      }
+    };`);
+  const titles = () => page.evaluate('shown.map(each => each.title)');
+  const post = await team.addPost(await addApprovedAccount(team, [team.owner]));
+  const token = await openAsDevice(page, stack, () => open('library'));
+  await makeDue(stack, team, [post]);
+  await expect(
+    page.getByRole('tab', {name: 'Calendar, 1 waiting'}),
+  ).toBeVisible();
+
+  // Pushes arrive in order, so by this one the reminder has come by both routes.
+  await expect.poll(() => stack.push.received(token)).toHaveLength(1);
+  await team.owner.call('sendTestPush', {});
+  await expect
+    .poll(titles)
+    .toEqual(['Time to post to @harbor.daily', 'Pushes reach this device']);
+  await page.evaluate('shown[0].dispatchEvent(new Event("click"))');
+  await expect(button(page, 'Copy caption')).toBeVisible();
 });

@@ -1,9 +1,11 @@
+import {faNoteSticky} from '@fortawesome/free-solid-svg-icons/faNoteSticky';
+import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {isToPost, mayHandPost, reminderFor} from '@ninefold/core';
 import {useEffect, useEffectEvent, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRuntime} from '../../../lib/services/useRuntime';
 import {StatusPill, useNow} from '../../shared';
-import {Banner, ModalFrame} from '../../ui';
+import {Banner, Button, ModalFrame} from '../../ui';
 import {CaptionCard} from './CaptionCard';
 import {DoneFooter} from './DoneFooter';
 import {OutcomeCard} from './OutcomeCard';
@@ -16,7 +18,6 @@ import type {Scene} from './scene';
 import {useHandActions} from './useHandActions';
 import {useHandWords} from './useHandWords';
 import {usePostSlides} from './usePostSlides';
-import {faNoteSticky} from '@fortawesome/free-solid-svg-icons/faNoteSticky';
 
 interface HandPostProps {
   scene: Scene;
@@ -90,6 +91,14 @@ export function HandPost({
       )}
       {isMine && (
         <Steps scene={scene} slides={slides} act={act} disabled={!!rival} />
+      )}
+      {isWaiting && (
+        <Button
+          variant="link"
+          icon={faPen}
+          label={t('manual.edit')}
+          onPress={onEdit}
+        />
       )}
     </ModalFrame>
   );

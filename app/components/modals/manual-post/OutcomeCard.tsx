@@ -52,7 +52,7 @@ export function OutcomeCard({
     });
   }
   if (!editLock(post)) {
-    offers.push({label: t('manual.outcome.edit'), onPress: onEdit});
+    offers.push({label: t('manual.edit'), onPress: onEdit});
   }
 
   return (

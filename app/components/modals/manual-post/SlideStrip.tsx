@@ -14,7 +14,7 @@ import {Thumbnail} from '../../shared';
 import {Pill} from '../../ui';
 
 /** The slides get what the caption, the steps and the bars leave of the window. */
-const OTHER_PARTS_HEIGHT = 550;
+const OTHER_PARTS_HEIGHT = 580;
 const NOTE_HEIGHT = 70;
 const HEIGHT = {min: 180, max: 300};
 

@@ -1,16 +1,22 @@
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
+import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import {faChevronUp} from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
-import {faChevronUp} from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import {colors, space, touchSize} from '../../../styles/theme';
 import {Icon, Text, Touchable} from '../../ui';
 import {NotificationPrompt} from './NotificationPrompt';
 import {useWaiting} from './useWaitingCount';
 import {WaitingRow} from './WaitingRow';
+
+const offerIcons = {
+  open: faChevronRight,
+  show: faChevronDown,
+  hide: faChevronUp,
+};
 
 /** Leads straight to a lone waiting post, and unfolds into a list of several. */
 export function WaitingStrip(): ReactElement {
@@ -27,7 +33,8 @@ export function WaitingStrip(): ReactElement {
   const isList = count > 1;
   const open = (postId: string): void =>
     navigation.navigate('ManualPost', {postId});
-  const foldIcon = isUnfolded ? faChevronUp : faChevronDown;
+  const fold = isUnfolded ? 'hide' : 'show';
+  const offer = isList ? fold : 'open';
   return (
     <>
       <Touchable
@@ -41,13 +48,9 @@ export function WaitingStrip(): ReactElement {
           {t('manual.waiting.count', {count})}
         </Text>
         <Text strong color="danger">
-          {t('manual.waiting.open', {count})}
+          {t(`manual.waiting.${offer}`)}
         </Text>
-        <Icon
-          icon={isList ? foldIcon : faChevronRight}
-          size={12}
-          color="danger"
-        />
+        <Icon icon={offerIcons[offer]} size={12} color="danger" />
       </Touchable>
       {isList && isUnfolded && (
         <ScrollView style={styles.list} contentContainerStyle={styles.rows}>

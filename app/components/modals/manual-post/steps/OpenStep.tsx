@@ -1,5 +1,5 @@
 import {faArrowUpRightFromSquare} from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
-import {differingFields, networkLimits} from '@ninefold/core';
+import {differingFields, needsPerson, networkLimits} from '@ninefold/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {claimPost} from '../../../../lib/services/reminders/handWrites';
@@ -13,6 +13,7 @@ import {StepRow} from './StepRow';
 export function OpenStep({
   post,
   account: {network, handle},
+  member: {userId},
   slides,
   place,
   progress: {saved = [], trip},
@@ -27,11 +28,14 @@ export function OpenStep({
   /** A reminder that the phone set itself can be stale, so the server has the last word. */
   async function isStillToPost(): Promise<boolean> {
     const answer = await claimPost(runtime, post.id);
-    if (answer === 'unchecked') {
-      return confirm(t('unchecked', {returnObjects: true}));
-    }
+    const goesOn =
+      answer === 'unchecked'
+        ? await confirm(t('unchecked', {returnObjects: true}))
+        : answer === 'claimed';
+    // A slow answer may have come while the warning was up.
     const fresh = selectPost(runtime.store.getState(), post.id);
-    if (answer === 'refused' || !fresh) {
+    const isFree = (fresh?.claimedBy ?? userId) === userId;
+    if (!goesOn || !fresh || !needsPerson(fresh) || !isFree) {
       return false;
     }
     const hasChanged = differingFields(post, fresh).length > 0;

@@ -11,7 +11,7 @@ import {
   ModalFrame,
   PermissionExplainer,
   ProgressBar,
-  useToast,
+  useConfirm,
 } from '../../../ui';
 import type {StepProps} from './stepProps';
 import {StepRow} from './StepRow';
@@ -28,7 +28,7 @@ export function SaveStep({
   const {t} = useTranslation('translation', {keyPrefix: 'manual.steps.save'});
   const runtime = useRuntime();
   const {handOff, openSettings, name: system} = runtime.platform;
-  const toast = useToast();
+  const confirm = useConfirm();
   const [isDenied, setDenied] = useState(false);
   const count = post.mediaIds.length;
 
@@ -48,12 +48,11 @@ export function SaveStep({
     setDenied(outcome === 'denied');
   });
 
-  function onPress(): void {
-    if (place.isDone) {
-      const again = {label: t('again'), onPress: () => save.run([])};
-      toast({message: t('already'), action: again});
-    } else {
-      void save.run(saved);
+  async function onPress(): Promise<void> {
+    if (!place.isDone) {
+      await save.run(saved);
+    } else if (await confirm(t('again', {returnObjects: true}))) {
+      await save.run([]);
     }
   }
 

@@ -7,7 +7,11 @@ import {useAction} from '../../../../lib/services/useAction';
 import {useRuntime} from '../../../../lib/services/useRuntime';
 import {selectIsApprover} from '../../../../lib/store/duties';
 import {useAppSelector} from '../../../../lib/store/hooks';
-import {pushToggled, selectIsPushOn} from '../../../../lib/store/reminders';
+import {
+  pushToggled,
+  selectAccess,
+  selectIsPushOn,
+} from '../../../../lib/store/reminders';
 import {colors} from '../../../../styles/theme';
 import {Card, Divider, Icon, Row, Section, Toggle} from '../../../ui';
 import {AccessWarning} from './AccessWarning';
@@ -17,6 +21,7 @@ export function NotificationSettings(): ReactElement {
   const {store, reminders} = useRuntime();
   const isOn = useAppSelector(selectIsPushOn);
   const isApprover = useAppSelector(selectIsApprover);
+  const access = useAppSelector(selectAccess);
   const [result, setResult] = useState<TestResult | null>(null);
 
   const test = useAction(async () => {
@@ -33,7 +38,12 @@ export function NotificationSettings(): ReactElement {
     }
   }
 
-  const report = result ? t(`manual.settings.result.${result}`) : undefined;
+  const isSeenOutside = access?.permission === 'granted';
+  const report = result
+    ? t(
+        `manual.settings.result.${isSeenOutside || result === 'failed' ? result : 'inAppOnly'}`,
+      )
+    : undefined;
   return (
     <Section
       label={t('manual.settings.title')}
