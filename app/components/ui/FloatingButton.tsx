@@ -1,9 +1,11 @@
-import type {ReactElement} from 'react';
+import {useContext, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, radius, shadows, space} from '../../styles/theme';
 import type {Action} from './Button';
 import type {IconDefinition} from './Icon';
 import {IconButton} from './IconButton';
+import {OverlayStateContext} from './overlays/context';
+import {useLayout} from './useLayout';
 
 const size = 56;
 
@@ -16,7 +18,15 @@ interface FloatingButtonProps extends Action {
 
 /** A screen's main action, under the thumb. */
 export function FloatingButton(props: FloatingButtonProps): ReactElement {
-  return <IconButton {...props} color="inverse" style={styles.button} />;
+  const {toast} = useContext(OverlayStateContext);
+  const {wide} = useLayout();
+  return (
+    <IconButton
+      {...props}
+      color="inverse"
+      style={[styles.button, toast && !wide && styles.aboveToast]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -30,4 +40,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.action,
     boxShadow: shadows.raised,
   },
+  aboveToast: {bottom: floatingButtonClearance + space.sm},
 });

@@ -32,6 +32,7 @@ export const feed = {
   },
   moveKind: {label: 'What a drop does', swap: 'Swap', insert: 'Insert'},
   status: {
+    few: '{{count}} upcoming',
     hold: '{{count}} upcoming · hold to move',
     drag: '{{count}} upcoming · drag to move',
     lifted: 'Drop it on another post',

@@ -5,7 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePlatform} from '../../../lib/platform/context';
-import {colors} from '../../../styles/theme';
+import {colors, space} from '../../../styles/theme';
 import {AccountChips, OfflineStrip, SyncNotices} from '../../shared';
 import {Chip, IconButton, Screen, useLayout} from '../../ui';
 import {FeedGuide} from './FeedGuide';
@@ -51,13 +51,13 @@ function AccountScreen({account}: AccountScreenProps): ReactElement {
         </View>
       }
       toolbar={
-        <View>
+        <View style={styles.toolbar}>
           <AccountChips
             accounts={accounts}
             selectedIds={[account.id]}
             onPress={choose}
           />
-          <MoveBar planner={planner} />
+          {!wide && <MoveBar planner={planner} />}
         </View>
       }
       notices={
@@ -68,6 +68,11 @@ function AccountScreen({account}: AccountScreenProps): ReactElement {
       }>
       <View style={styles.columns}>
         <View style={[styles.profile, withGuide && styles.framed]}>
+          {withGuide && (
+            <View style={styles.moveBar}>
+              <MoveBar planner={planner} />
+            </View>
+          )}
           <PlannerBody planner={planner} withAddButton={!wide} />
         </View>
         {withGuide && <FeedGuide onAdd={() => planner.setAdding(true)} />}
@@ -90,6 +95,12 @@ export function FeedScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   actions: {flexDirection: 'row'},
+  toolbar: {gap: space.xs},
+  moveBar: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    backgroundColor: colors.card,
+  },
   columns: {flex: 1, flexDirection: 'row', justifyContent: 'center'},
   profile: {flex: 1, maxWidth: 560},
   framed: {borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.line},

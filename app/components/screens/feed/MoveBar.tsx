@@ -52,6 +52,9 @@ export function MoveBar({planner}: MoveBarProps): ReactElement {
     ({status}) => status === 'draft' || status === 'scheduled',
   ).length;
 
+  const howToMove = wide ? 'drag' : 'hold';
+  const tally = t(`feed.status.${count < 2 ? 'few' : howToMove}`, {count});
+
   useEffect(() => {
     // iOS has no live regions.
     if (words && Platform.OS === 'ios') {
@@ -69,8 +72,7 @@ export function MoveBar({planner}: MoveBarProps): ReactElement {
         numberOfLines={2}
         maxFontSizeMultiplier={1.2}
         style={styles.words}>
-        {words ??
-          `${t(`feed.status.${wide ? 'drag' : 'hold'}`, {count})}\n${zoneName}`}
+        {words ?? `${tally}\n${zoneName}`}
       </Text>
       <Segmented
         label={t('feed.moveKind.label')}

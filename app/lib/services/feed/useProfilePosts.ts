@@ -1,7 +1,8 @@
 import {useCallback, useEffect, useMemo, useRef} from 'react';
-import type {ApiError, List, ProfilePost} from '@ninefold/core';
+import type {ApiError, List, Post, ProfilePost} from '@ninefold/core';
 import {profilePageRead} from '../../store/feed';
 import {useAppSelector} from '../../store/hooks';
+import {postsOutdated} from '../../store/posts';
 import type {Basics} from '../basics';
 import {useAction} from '../useAction';
 import {useLoad, type Loading} from '../useLoad';
@@ -32,6 +33,19 @@ async function readAgain(
   return {items, nextCursor: cursor ?? null};
 }
 
+/** Published posts that were deleted while this device was not listening. */
+function missingFrom(
+  {items, nextCursor}: List<ProfilePost>,
+  cached: Post[],
+): Post[] {
+  const listed = new Set(items.map(({id}) => id));
+  const readTo = (nextCursor && items.at(-1)?.publishedAt) ?? '';
+  return cached.filter(
+    ({id, status, publishedAt}) =>
+      status === 'published' && !listed.has(id) && (publishedAt ?? '') > readTo,
+  );
+}
+
 export interface MorePages {
   /** Does nothing at the end. */
   load(): void;
@@ -57,8 +71,12 @@ export function useProfilePosts(accountId: string): ProfilePosts {
   const loading = useLoad(
     useCallback(async () => {
       const thisRead = ++lastRead.current;
+      const cached = Object.values(runtime.store.getState().posts.byId).filter(
+        post => post.accountId === accountId,
+      );
       const list = await readAgain(runtime, accountId);
       if (thisRead === lastRead.current) {
+        runtime.store.dispatch(postsOutdated(missingFrom(list, cached)));
         runtime.store.dispatch(profilePageRead({...list, accountId}));
       }
     }, [runtime, accountId]),

@@ -1,9 +1,19 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useCallback, useRef, useState, type ReactElement} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {usePlatform} from '../../../../lib/platform/context';
-import {lockOf, type FeedTile} from '../../../../lib/services/feed/tiles';
+import {
+  isPlanned,
+  lockOf,
+  type FeedTile,
+} from '../../../../lib/services/feed/tiles';
 import {colors} from '../../../../styles/theme';
 import {useNow, useTimeFormat} from '../../../shared';
 import {createDrag, type Surface} from '../drag/createDrag';
@@ -54,6 +64,15 @@ export function FeedGrid({
   );
   const {gesture, isPanning} = useDragGesture(drag);
   useDragTidying(drag);
+
+  // Drafts that were just added here, and that the server has yet to number, come into view.
+  const [top] = tiles;
+  const addedId = top && isPlanned(top) && top.version === 0 ? top.id : null;
+  useEffect(() => {
+    if (addedId) {
+      list.current?.scrollToOffset({offset: 0, animated: false});
+    }
+  }, [addedId]);
 
   const press = useCallback(
     (tile: FeedTile) => {

@@ -29,7 +29,7 @@ export function GlidingCell({
   const id = drag?.surface().tiles[index]?.id;
   const {left, top} = style;
   const [shift] = useState(() => new Animated.ValueXY());
-  const [glidingId, setGlidingId] = useState<string>();
+  const [isGliding, setGliding] = useState(false);
   const last = useRef({id, index, left, top});
 
   useLayoutEffect(() => {
@@ -37,10 +37,11 @@ export function GlidingCell({
     last.current = {id, index, left, top};
     if (was.id !== id) {
       shift.setValue(home);
+      setGliding(false);
     } else if (was.index !== index && id !== drag?.store.get().lifted?.id) {
       shift.setValue({x: was.left - left, y: was.top - top});
-      setGlidingId(id);
-      glide(shift, home, () => setGlidingId(undefined));
+      setGliding(true);
+      glide(shift, home, () => setGliding(false));
     }
   }, [id, index, left, top, shift, drag]);
 
@@ -49,7 +50,7 @@ export function GlidingCell({
       {...rest}
       style={[
         style,
-        glidingId === id && styles.above,
+        isGliding && styles.above,
         {transform: shift.getTranslateTransform()},
       ]}
     />

@@ -17,7 +17,7 @@ export function TilePicture({tile}: TilePictureProps): ReactElement {
       <Text
         variant="label"
         color="selected"
-        numberOfLines={5}
+        numberOfLines={4}
         maxFontSizeMultiplier={1.2}>
         {tile.caption.trim() || t('common.noCaption')}
       </Text>
@@ -32,9 +32,10 @@ const styles = StyleSheet.create({
   picture: {flex: 1, borderRadius: 0},
   words: {
     flex: 1,
-    justifyContent: 'center',
+
     overflow: 'hidden',
-    padding: space.md,
+    paddingTop: space.xl + space.xs,
+    paddingHorizontal: space.sm,
     backgroundColor: colors.selectedGround,
   },
 });
