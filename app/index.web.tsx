@@ -11,8 +11,5 @@ const runtime = createRuntime({
 
 createRoot(document.getElementById('root')!).render(<App runtime={runtime} />);
 
-// Browsers offer service workers only over HTTPS and on localhost.
-void navigator.serviceWorker?.register('/app/offline.js');
-
 // Browsers offer service workers over HTTPS and on localhost only.
 void navigator.serviceWorker?.register('/app/serviceWorker.js');

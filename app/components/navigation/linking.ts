@@ -1,6 +1,5 @@
 import {
   getActionFromState,
-  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
@@ -8,9 +7,11 @@ import type {RootParams} from '../../types/navigation';
 import {openLink} from './navigationRef';
 import {stageRoutes, type Stage} from './stages';
 
-const browserBase = '/app';
+/** The browser app is served under this; a phone's `ninefold://` links leave it out. */
+const base = '/app/';
 
 export const linkConfig: NonNullable<LinkingOptions<RootParams>['config']> = {
+  path: base,
   screens: {
     SignIn: 'sign-in',
     SignUp: 'sign-up',
@@ -43,7 +44,10 @@ type LinkState = NonNullable<ReturnType<typeof getStateFromPath>>;
 
 /** The routes that a path names, if they exist at this stage. */
 export function resolveLink(path: string, stage: Stage): LinkState | undefined {
-  const state = getStateFromPath(path, linkConfig);
+  const state = getStateFromPath(
+    path.startsWith(base) ? path : base + path,
+    linkConfig,
+  );
   const names: readonly string[] = stageRoutes[stage];
   return state?.routes.every(({name}) => names.includes(name))
     ? state
@@ -55,12 +59,7 @@ export function createLinking(stage: Stage): LinkingOptions<RootParams> {
   return {
     prefixes: ['ninefold://'],
     config: linkConfig,
-    getPathFromState: (state, config) =>
-      browserBase + getPathFromState(state, config),
-    getStateFromPath: address => {
-      const path = address.startsWith(browserBase)
-        ? address.slice(browserBase.length)
-        : address;
+    getStateFromPath: path => {
       const state = resolveLink(path, stage);
       if (state) {
         return state.routes[0]?.name === home

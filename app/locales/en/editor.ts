@@ -115,6 +115,7 @@ export const editor = {
     draft: 'Draft saved',
     scheduled: 'Scheduled for {{day}} at {{time}}',
     saved: 'Changes saved',
+
     queued: 'Saved on this device. Waiting for connection',
     queuedChange:
       'Waiting for connection. The post is still scheduled as it was',

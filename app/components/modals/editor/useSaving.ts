@@ -8,6 +8,7 @@ import {useAction} from '../../../lib/services/useAction';
 import {useRuntime} from '../../../lib/services/useRuntime';
 import {noticeAdded} from '../../../lib/store/notices';
 import type {PostEdits} from '../../../types/postForm';
+import {navigationRef} from '../../navigation/navigationRef';
 import {useTimeFormat} from '../../shared';
 import {useConfirm, useToast} from '../../ui';
 import {toFields} from './form';
@@ -100,6 +101,9 @@ export function useSaving(
       discard();
     } else {
       leave();
+      if (form.when && navigationRef.getCurrentRoute()?.name === 'Calendar') {
+        navigationRef.setParams({day: form.when.day});
+      }
     }
   }
 
