@@ -23,7 +23,8 @@ onBothBackends(newTeam => {
     expect(await found({search: 'brod'})).toEqual(['Smørrebrød 100%']);
     expect(await found({search: '%'})).toEqual(['Smørrebrød 100%']);
     expect(await found({search: 'ラテ'})).toEqual(['抹茶ラテ']);
-    expect(await found({search: '_'})).toEqual([]);
+    expect(await found({search: 'ca_cr'})).toEqual(['Café CRÈME']);
+    expect(await found({search: 're'})).toEqual([]);
     expect(await found({type: 'video'})).toEqual([]);
     expect(await found({type: 'photo', usage: 'unused'})).toHaveLength(3);
     expect(await found({usage: 'used'})).toHaveLength(1);

@@ -13,18 +13,24 @@ const plainLetters: Record<string, string> = {
   '’': "'",
 };
 
-/** Text without its case and accents, as search compares it. */
+/** Text without its case, accents and separators, as search compares it. */
 export function searchable(text: string): string {
   const bare = text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '');
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\s_\-.,/#@()]/g, ' ');
   return Array.from(bare, letter => plainLetters[letter] ?? letter).join('');
 }
 
 /** A label matches a search when it holds each of these, in any order. */
 export function searchWords(search: string): string[] {
   return searchable(search).match(/\S+/g) ?? [];
+}
+
+/** One or two letters are inside nearly every label, so they count only at the start of a word. */
+export function mustStartWord(word: string): boolean {
+  return /^[a-z\d]{1,2}$/.test(word);
 }
 
 // iOS hands picked photos over under names such as this.

@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import {textInput} from '../api/fields';
-import {MAX_LABEL_LENGTH, searchable, searchWords} from './labels';
+import {
+  MAX_LABEL_LENGTH,
+  mustStartWord,
+  searchable,
+  searchWords,
+} from './labels';
 import {mediaItemSchema, type MediaItem} from './models';
 
 export const mediaFilterSchema = z.object({
@@ -16,11 +21,13 @@ export function mediaMatcher({
   usage,
   search = '',
 }: MediaFilter): (item: MediaItem) => boolean {
-  const words = searchWords(search);
+  const words = searchWords(search).map(word =>
+    mustStartWord(word) ? ` ${word}` : word,
+  );
   return item =>
     (!type || item.type === type) &&
     (!usage || item.usedCount > 0 === (usage === 'used')) &&
-    words.every(word => searchable(item.label).includes(word));
+    words.every(word => ` ${searchable(item.label)}`.includes(word));
 }
 
 type Placed = Pick<MediaItem, 'createdAt' | 'id'>;

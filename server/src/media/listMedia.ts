@@ -1,8 +1,9 @@
-import {and, desc, eq, inArray, like, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, inArray, like, or, sql, type SQL} from 'drizzle-orm';
 import * as z from 'zod';
 import {
   idSchema,
   instantInput,
+  mustStartWord,
   searchWords,
   type List,
   type ParsedInputOf,
@@ -18,8 +19,11 @@ function olderThan(cursor: string): SQL {
   return sql`(${media.createdAt}, ${media.id}) < (${createdAt}, ${id})`;
 }
 
-function labelHolds(word: string): SQL {
-  return like(media.searchLabel, `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+function labelHolds(word: string): SQL | undefined {
+  const patterns = mustStartWord(word)
+    ? [`${word}%`, `% ${word}%`]
+    : [`%${word.replace(/[\\%_]/g, '\\$&')}%`];
+  return or(...patterns.map(pattern => like(media.searchLabel, pattern)));
 }
 
 export async function listMedia(

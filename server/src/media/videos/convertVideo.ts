@@ -1,8 +1,7 @@
-import {stat, writeFile} from 'node:fs/promises';
+import {open, writeFile, type FileHandle} from 'node:fs/promises';
 import {
   Conversion,
   FilePathSource,
-  FilePathTarget,
   Input,
   Logging,
   LogLevel,
@@ -10,10 +9,12 @@ import {
   Mp4OutputFormat,
   Output,
   QTFF,
+  StreamTarget,
   type InputTrack,
+  type StreamTargetChunk,
 } from 'mediabunny';
 import pLimit from 'p-limit';
-import {fileLimits} from '@ninefold/core';
+import {fileLimits, MEGABYTE} from '@ninefold/core';
 import {damagedFile, UnusableFile} from '../unusableFile';
 import type {Measures, Workbench} from '../workbench';
 import {refusedCodec} from './codecNames';
@@ -34,15 +35,25 @@ async function roomInIndex(
   return {maximumPacketCount: (await track.computePacketStats()).packetCount};
 }
 
+// The library's own file target stays open when a conversion never starts.
+function targetOf(file: FileHandle): StreamTarget {
+  const sink = new WritableStream<StreamTargetChunk>({
+    async write({data, position}) {
+      await file.write(data, 0, data.length, position);
+    },
+  });
+  return new StreamTarget(sink, {chunked: true, chunkSize: 4 * MEGABYTE});
+}
+
 /** Copies picture and sound, untouched, into an MP4 with its index first and no tags. */
-async function repack(input: Input, path: string): Promise<void> {
+async function repack(input: Input, file: FileHandle): Promise<void> {
   const picture = await input.getPrimaryVideoTrack();
   const isTrimmed = ((await picture?.getFirstTimestamp()) ?? 0) < 0;
   const conversion = await Conversion.init({
     input,
     output: new Output({
       format: new Mp4OutputFormat({fastStart: 'reserve'}),
-      target: new FilePathTarget(path),
+      target: targetOf(file),
     }),
     tracks: 'primary',
     video: roomInIndex,
@@ -64,19 +75,21 @@ export async function convertVideo(paths: Workbench): Promise<Measures> {
     throw new UnusableFile(damagedFile);
   }
   return oneAtATime(async () => {
+    const converted = await open(paths.converted, 'w');
     const input = new Input({
       source: new FilePathSource(paths.file),
       formats: [MP4, QTFF],
     });
     try {
       const measures = await measureVideo(input);
-      await repack(input, paths.converted);
+      await repack(input, converted);
       await writeFile(paths.thumbnail, await posterThumbnail(paths.poster));
-      const {size} = await stat(paths.converted);
+      const {size} = await converted.stat();
       // The room kept for the index must not put a video over the limit that it met.
       return {...measures, sizeBytes: Math.min(size, fileLimits.videoBytes)};
     } finally {
       input.dispose();
+      await converted.close();
     }
   });
 }
