@@ -3,8 +3,36 @@ import {inDoubt, type Fault} from './result';
 
 const CALL_TIMEOUT_MS = 30_000;
 
+interface Progress {
+  endsAt: number;
+  wasSent: boolean;
+}
+
+/**
+ * Runs just before a request is written. A process that froze while connecting wakes here
+ * ahead of its timers, so this is where a late call is stopped.
+ */
+const guardWrites: Dispatcher.DispatcherComposeInterceptor =
+  dispatch => (options, handler) => {
+    const progress = (options as Dispatcher.RequestOptions<unknown>)
+      .opaque as Progress;
+    return dispatch(options, {
+      onRequestStart(controller, context) {
+        handler.onRequestStart?.(controller, context);
+        if (Date.now() >= progress.endsAt) {
+          controller.abort(new Error('Too late to send'));
+        }
+        progress.wasSent ||= !controller.aborted;
+      },
+      onResponseStart: (...args) => handler.onResponseStart?.(...args),
+      onResponseData: (...args) => handler.onResponseData?.(...args),
+      onResponseEnd: (...args) => handler.onResponseEnd?.(...args),
+      onResponseError: (...args) => handler.onResponseError?.(...args),
+    });
+  };
+
 // Bursts cost less than half the CPU with `request` on kept-alive sockets than with fetch.
-const dispatcher = new Agent({connect: {timeout: 5_000}});
+const dispatcher = new Agent({connect: {timeout: 5_000}}).compose(guardWrites);
 
 export interface Outgoing {
   method: 'GET' | 'POST';
@@ -51,16 +79,31 @@ export function parseJson(text: string): unknown {
   }
 }
 
-function failedToConnect(error: unknown): boolean {
-  if (error instanceof AggregateError) {
-    return error.errors.every(failedToConnect);
+function faultWithoutReply(
+  network: string,
+  {wasSent}: Progress,
+  deadline?: Date,
+): Fault {
+  if (wasSent) {
+    const silence: Fault = {
+      action: 'retry',
+      code: 'no_answer',
+      message: `${network} did not answer. Try again in a few minutes.`,
+    };
+    return deadline ? inDoubt(silence) : silence;
   }
-  const {code, syscall} = error as NodeJS.ErrnoException;
-  return (
-    syscall === 'connect' ||
-    syscall === 'getaddrinfo' ||
-    code === 'UND_ERR_CONNECT_TIMEOUT'
-  );
+  return deadline && Date.now() >= deadline.getTime()
+    ? {
+        action: 'wait',
+        waitMs: 0,
+        code: 'deadline_passed',
+        message: `The server was held up before it could call ${network}.`,
+      }
+    : {
+        action: 'retry',
+        code: 'unreachable',
+        message: `${network} could not be reached. Try again in a few minutes.`,
+      };
 }
 
 /** One HTTP call with a time-out. Errors are not passed on, as they can hold the address and its secrets. */
@@ -68,40 +111,23 @@ export async function send(
   network: string,
   {url, deadline, ...options}: Outgoing,
 ): Promise<Reply | Fault> {
-  const timeoutMs = deadline
-    ? deadline.getTime() - Date.now()
-    : CALL_TIMEOUT_MS;
-  if (timeoutMs <= 0) {
-    return {
-      action: 'wait',
-      waitMs: 0,
-      code: 'deadline_passed',
-      message: `The server was held up before it could call ${network}.`,
-    };
-  }
+  const endsAt = deadline?.getTime() ?? Date.now() + CALL_TIMEOUT_MS;
+  const progress: Progress = {endsAt, wasSent: false};
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), timeoutMs);
+  const timer = setTimeout(
+    () => abort.abort(),
+    Math.max(0, endsAt - Date.now()),
+  );
   try {
     const {statusCode, headers, body} = await request(url, {
       ...options,
       dispatcher,
+      opaque: progress,
       signal: abort.signal,
     });
     return {status: statusCode, headers, json: parseJson(await body.text())};
-  } catch (error) {
-    if (failedToConnect(error)) {
-      return {
-        action: 'retry',
-        code: 'unreachable',
-        message: `${network} could not be reached. Try again in a few minutes.`,
-      };
-    }
-    const silence: Fault = {
-      action: 'retry',
-      code: 'no_answer',
-      message: `${network} did not answer. Try again in a few minutes.`,
-    };
-    return deadline ? inDoubt(silence) : silence;
+  } catch {
+    return faultWithoutReply(network, progress, deadline);
   } finally {
     clearTimeout(timer);
   }

@@ -20,8 +20,14 @@ export const credentialsSchema: z.ZodType<Credentials> = z.object({
   expiresAt: z.coerce.date().nullable(),
 });
 
+const keys = new Map<string, Buffer>();
+
 function keyOf({SECRET_KEY}: Secret): Buffer {
-  return Buffer.from(hkdfSync('sha256', SECRET_KEY, '', 'network tokens', 32));
+  const key =
+    keys.get(SECRET_KEY) ??
+    Buffer.from(hkdfSync('sha256', SECRET_KEY, '', 'network tokens', 32));
+  keys.set(SECRET_KEY, key);
+  return key;
 }
 
 export function seal(secret: Secret, value: unknown): string {
