@@ -92,7 +92,7 @@ onBothBackends(newTeam => {
   });
 
   test('drafts are scheduled in grid order, once, and only in the slots that were seen', async () => {
-    const {addPost, call, account} = await newTeam();
+    const {addPost, call} = await newTeam();
     const [first, second] = [await addPost(undated), await addPost(undated)];
     const changed = {status: 409, code: 'feedChanged'};
     await expect(
@@ -109,6 +109,13 @@ onBothBackends(newTeam => {
     await expect(
       call('scheduleDrafts', pair(second, first)),
     ).rejects.toMatchObject(changed);
+  });
+
+  test('a personal account has a profile, but none to import', async () => {
+    const {call, account} = await newTeam();
+    await expect(
+      call('refreshProfile', {accountId: account.id}),
+    ).rejects.toMatchObject({status: 409, code: 'notImported'});
     expect(await call('listProfilePosts', {accountId: account.id})).toEqual({
       items: [],
       nextCursor: null,

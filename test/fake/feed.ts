@@ -1,4 +1,5 @@
 import {
+  assertImportsPosts,
   checkMove,
   latestFirst,
   revise,
@@ -8,7 +9,7 @@ import {
   type Placement,
   type Post,
 } from '@ninefold/core';
-import type {FakeCall, FakeHandlers} from './data';
+import {findIn, type FakeCall, type FakeHandlers} from './data';
 import {findPost, savePost, surroundingsOf} from './posts';
 
 const postsOf = ({data, workspaceId}: FakeCall) =>
@@ -66,5 +67,6 @@ export const feedHandlers: FakeHandlers = {
     };
   },
   // There is no Instagram behind the fake, so a refresh finds nothing new.
-  refreshProfile: () => undefined,
+  refreshProfile: ({accountId}, call) =>
+    assertImportsPosts(findIn(call.data.accounts, call, accountId, 'account')),
 };

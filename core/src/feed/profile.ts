@@ -1,4 +1,5 @@
 import type {SocialAccount} from '../accounts/models';
+import {ApiError} from '../api/errors';
 import type {Post} from '../posts/models';
 import type {ProfilePost} from './models';
 
@@ -8,6 +9,18 @@ export function importsPosts({
   kind,
 }: Pick<SocialAccount, 'network' | 'kind'>): boolean {
   return network === 'photo' && kind === 'business';
+}
+
+export function assertImportsPosts(
+  account: Pick<SocialAccount, 'network' | 'kind'>,
+): void {
+  if (!importsPosts(account)) {
+    throw new ApiError(
+      409,
+      'notImported',
+      'Only the posts of an Instagram business account can be brought in',
+    );
+  }
 }
 
 export function toProfilePost(post: Post): ProfilePost {

@@ -14,6 +14,8 @@ const RESET_MS = RESET_MINUTES * MINUTE_MS;
  * stranger can spend only a small share of what an e-mail address is allowed.
  */
 export const allowances = {
+  // Each refresh spends calls from the allowance that Instagram also counts publishing against.
+  refreshFeed: [{by: ['userId'], tries: 30, inMs: HOUR_MS}],
   signUp: [{by: ['ip'], tries: 1000, inMs: HOUR_MS}],
   wrongSignIn: [
     {by: ['email', 'ip'], tries: 10, inMs: QUARTER_HOUR_MS},

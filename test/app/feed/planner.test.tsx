@@ -1,6 +1,7 @@
 import {DAY_MS, fromNow, MINUTE_MS, type Post} from '@ninefold/core';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
+import {GestureStateManager} from 'react-native-gesture-handler';
 import {createGestureController} from 'react-native-gesture-handler/jest-utils';
 import {App} from '../../../app/App';
 import {openLink} from '../../../app/components/navigation/navigationRef';
@@ -126,6 +127,16 @@ test('a slot locks five minutes before its time', async () => {
   await drag(0, 1);
   expect(tile(early)).toHaveTextContent(/due within 5 minutes/);
   expect(callsTo('swapPosts')).toEqual([]);
+
+  await pass(3000);
+  const leaveToScrolling = jest
+    .spyOn(GestureStateManager, 'fail')
+    .mockReturnValueOnce();
+  act(() => createGestureController('feed-drag').begin(slot(1)));
+  expect(leaveToScrolling).toHaveBeenCalled();
+  expect(tile(early)).not.toHaveTextContent(/due within/);
+  fireEvent(tile(early), 'longPress');
+  expect(tile(early)).toHaveTextContent(/due within/);
 });
 
 test('a screen reader can make the same moves', async () => {

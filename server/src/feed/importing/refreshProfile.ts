@@ -1,6 +1,7 @@
-import {ApiError, importsPosts} from '@ninefold/core';
+import {ApiError, assertImportsPosts, notFound} from '@ninefold/core';
 import {expireAccount} from '../../accounts/expireAccount';
 import {findAccount} from '../../accounts/findAccounts';
+import {countTry} from '../../auth/rateLimits';
 import {transact} from '../../db/transact';
 import type {Call} from '../../http/route';
 import {importPage} from './importPosts';
@@ -9,13 +10,11 @@ export async function refreshProfile(
   call: Call<'refreshProfile'>,
 ): Promise<void> {
   const account = await findAccount(call.db, call.input.accountId);
-  if (!account || !importsPosts(account)) {
-    throw new ApiError(
-      409,
-      'notImported',
-      'Only the posts of an Instagram business account can be brought in',
-    );
+  if (!account) {
+    throw notFound('account');
   }
+  assertImportsPosts(account);
+  await countTry(call, 'refreshFeed');
   const fault = await importPage(call, account);
   if (fault?.action === 'reconnect') {
     await transact(call.db, tx => expireAccount(tx, account));

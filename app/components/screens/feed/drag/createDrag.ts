@@ -24,6 +24,7 @@ export interface Drag {
   /** The lifted tile's top left corner. */
   position: Animated.ValueXY;
   indexOf(tile: FeedTile | null): number;
+  canGrab(point: Point): boolean;
   /** Lifts the tile at a point, to follow the pointer. */
   grab(point: Point): void;
   follow(point: Point): void;
@@ -129,6 +130,10 @@ export function createDrag(
     aim,
     follow,
     cancel,
+    canGrab(point) {
+      const tile = tileAt(point);
+      return tile !== undefined && !lockOf(tile, Date.now());
+    },
     grab(point) {
       const {list} = surface();
       const tile = tileAt(point);

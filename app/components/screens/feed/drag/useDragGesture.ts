@@ -33,7 +33,11 @@ function configurePans(drag: Drag): Pans {
     maxPointers: 1,
     onBegin({x, y, pointerType, handlerTag}) {
       start = {x, y};
-      if (inBrowser && !pointers.includes(pointerType)) {
+      const isOtherPointer = inBrowser && !pointers.includes(pointerType);
+      // A finger that rests on a locked tile must still be able to scroll.
+      const isResting =
+        pointerType !== PointerType.MOUSE && !drag.canGrab(start);
+      if (isOtherPointer || isResting) {
         GestureStateManager.fail(handlerTag);
       }
     },

@@ -60,6 +60,7 @@ export const Tile = memo(function FeedTileButton({
       testID={`tile-${tile.id}`}
       aria-label={spokenLabel(format, tile, lock)}
       onPress={() => onPress(tile)}
+      onLongPress={lock && (() => store.set({explainedId: tile.id}))}
       style={({pressed}) => [
         styles.tile,
         pressed && !isLifted && !refusal && styles.pressed,
