@@ -1,5 +1,6 @@
 export const settings = {
   title: 'Settings',
+  offline: 'You are offline. Changes here need a connection.',
   workspace: {
     title: 'Workspace',
     ownerEdits: 'Only the Owner changes the name and the times.',
@@ -71,5 +72,6 @@ export const settings = {
     stillOwner:
       'First hand over or delete each workspace that you own: {{names}}.',
   },
-  credit: 'Icons by Font Awesome (fontawesome.com), under CC BY 4.0.',
+  credit:
+    'Icons by Font Awesome, under CC BY 4.0\nfontawesome.com/license/free',
 } as const;

@@ -1,6 +1,7 @@
 export const team = {
   members: 'Members',
   roles: {owner: 'Owner', member: 'Member'},
+  roleAndAddress: '{{role}} · {{email}}',
   you: '{{name}} (you)',
   ownerEdits:
     'Only the Owner invites and removes people, and chooses approvers.',

@@ -26,7 +26,7 @@ export const welcome = {
   },
   signUp: {
     title: 'Sign up',
-    message: 'One account for every team that you post with.',
+    message: 'One account for all your teams.',
     isKnown: 'Already have an account?',
   },
   reset: {

@@ -18,7 +18,7 @@ export function SettingsScreen(): ReactElement {
       title={t('settings.title')}
       notices={
         <>
-          <OfflineStrip />
+          <OfflineStrip message={t('settings.offline')} />
           <SyncNotices />
         </>
       }>

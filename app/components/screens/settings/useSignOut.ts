@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {signOut} from '../../../lib/services/signOut';
 import {useRuntime} from '../../../lib/services/useRuntime';
 import {selectOutbox} from '../../../lib/store/outbox';
+import {selectUnsentUploadCount} from '../../../lib/store/uploads';
 import {useConfirm} from '../../ui';
 
 /** Signs out, after a warning if that would discard anything. */
@@ -11,7 +12,7 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
   return async () => {
     const state = runtime.store.getState();
-    const total = selectOutbox(state).length;
+    const total = selectOutbox(state).length + selectUnsentUploadCount(state);
     const isAgreed =
       total === 0 ||
       (await confirm({

@@ -7,7 +7,7 @@ import {selectIsOwner, selectMembers} from '../../../lib/store/directory';
 import {useAppSelector} from '../../../lib/store/hooks';
 import {selectUser} from '../../../lib/store/session';
 import {space} from '../../../styles/theme';
-import {Avatar, IconButton, Pill, Row, RowList, Section} from '../../ui';
+import {Avatar, IconButton, Row, RowList, Section} from '../../ui';
 import {RemoveMemberDialog} from './RemoveMemberDialog';
 
 export function MemberList(): ReactElement {
@@ -29,23 +29,21 @@ export function MemberList(): ReactElement {
               testID={`member-${email}`}
               leading={<Avatar name={name} size={36} />}
               title={userId === user?.id ? t('team.you', {name}) : name}
-              subtitle={email}
+              subtitle={t('team.roleAndAddress', {
+                role: t(`team.roles.${role}`),
+                email,
+              })}
               trailing={
-                <>
-                  <Pill
-                    label={t(`team.roles.${role}`)}
-                    tone={role === 'owner' ? 'info' : 'neutral'}
+                isOwner &&
+                role !== 'owner' && (
+                  <IconButton
+                    icon={faUserMinus}
+                    color="faint"
+                    label={t('team.remove.named', {name})}
+                    onPress={() => setRemoving(member)}
+                    style={styles.remove}
                   />
-                  {isOwner && role !== 'owner' && (
-                    <IconButton
-                      icon={faUserMinus}
-                      color="faint"
-                      label={t('team.remove.named', {name})}
-                      onPress={() => setRemoving(member)}
-                      style={styles.remove}
-                    />
-                  )}
-                </>
+                )
               }
             />
           );

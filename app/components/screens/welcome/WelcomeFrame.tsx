@@ -6,13 +6,21 @@ import {
 } from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {colors, space, touchSize} from '../../../styles/theme';
 import {IconButton, Mark, Text, useLayout} from '../../ui';
 import {FeedArt} from './FeedArt';
 import {FormScrollView} from '../../ui/FormScrollView';
 import {Pitch} from './Pitch';
+
+// On a shorter phone the drawing would push the form's links off the screen.
+const ROOM_FOR_ART = 700;
 
 interface WelcomeFrameProps {
   title: string;
@@ -33,6 +41,7 @@ export function WelcomeFrame({
 }: WelcomeFrameProps): ReactElement {
   const {t} = useTranslation();
   const {wide} = useLayout();
+  const {height} = useWindowDimensions();
   const navigation = useNavigation();
   const {key} = useRoute();
   const isFirst = useNavigationState(({routes}) => routes[0]?.key === key);
@@ -55,7 +64,9 @@ export function WelcomeFrame({
               <Mark />
               <Text variant="heading">{t('common.appName')}</Text>
             </View>
-            {illustrated && !wide && <FeedArt rows={1} />}
+            {illustrated && !wide && height >= ROOM_FOR_ART && (
+              <FeedArt rows={1} />
+            )}
             <View style={styles.titles}>
               <Text variant="title" role="heading">
                 {title}
