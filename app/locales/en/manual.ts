@@ -93,6 +93,7 @@ export const manual = {
   markPosted: 'Mark as posted',
   skip: 'Skip',
   edit: 'Edit post',
+  reopen: 'Undo or add link',
   snooze: {
     button: 'Snooze',
     title: 'Snooze this post',
