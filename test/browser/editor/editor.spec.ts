@@ -44,6 +44,7 @@ test('acceptance 3: Auto post', async ({page, stack, team, open}) => {
   const card = page.getByTestId(`post-${posts[0]!.id}`);
   await expect(card).toContainText('Auto');
   await bringForward(stack.services, posts);
+  await button(page, 'Today').click();
   await expect(card).toContainText('Published');
   const [live, ...others] = stack.instagram.published(account.externalId);
   expect([live?.caption, others]).toEqual(['First light', []]);

@@ -63,7 +63,12 @@ export function PostEditor({
       scrollRef={review.scrollRef}
       side={
         slides.length > 0 && (
-          <PostPreview account={targets[0]?.account} slides={slides} />
+          <PostPreview
+            account={targets[0]?.account}
+            slides={slides}
+            caption={state.form.caption}
+            captionLines={8}
+          />
         )
       }
       actions={

@@ -25,14 +25,15 @@ function frameRatio(first?: MediaItem, account?: SocialAccount): number {
 interface PostPreviewProps {
   account?: SocialAccount;
   slides: (MediaItem | undefined)[];
-  /** Left out beside the editor, whose own field shows it. */
-  caption?: string;
+  caption: string;
+  captionLines?: number;
 }
 
 export function PostPreview({
   account,
   slides,
   caption,
+  captionLines,
 }: PostPreviewProps): ReactElement {
   const {t} = useTranslation();
   const {VideoPlayer} = usePlatform();
@@ -101,7 +102,11 @@ export function PostPreview({
           )}
         </Thumbnail>
       )}
-      {caption ? <Text selectable>{caption}</Text> : null}
+      {caption ? (
+        <Text selectable numberOfLines={captionLines}>
+          {caption}
+        </Text>
+      ) : null}
     </Card>
   );
 }

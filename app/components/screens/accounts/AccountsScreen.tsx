@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TabScreenProps} from '../../../types/navigation';
-import {OfflineStrip} from '../../shared';
+import {OfflineStrip, SyncNotices} from '../../shared';
 import {Screen, Segmented} from '../../ui';
 import {TeamPanel} from '../team/TeamPanel';
 import {AccountList} from './AccountList';
@@ -18,7 +18,12 @@ export function AccountsScreen({
     <Screen
       scroll
       title={t(`accounts.views.${view}`)}
-      notices={<OfflineStrip />}
+      notices={
+        <>
+          <OfflineStrip message={t('settings.offline')} />
+          <SyncNotices />
+        </>
+      }
       actions={
         <Segmented
           label={t('accounts.views.label')}

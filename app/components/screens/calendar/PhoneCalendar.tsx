@@ -1,9 +1,8 @@
-import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {colors, radius, shadows, space} from '../../../styles/theme';
-import {IconButton, Text} from '../../ui';
+import {colors, space} from '../../../styles/theme';
+import {FloatingButton, floatingClearance, Text} from '../../ui';
 import {DayAgenda} from './DayAgenda';
 import {DayGrid} from './DayGrid';
 import {EmptyCalendar} from './EmptyCalendar';
@@ -13,8 +12,6 @@ import {PhoneDay} from './PhoneDay';
 import {usePlan} from './plan';
 import {UndatedDrafts} from './UndatedDrafts';
 import type {CalendarPosts} from './useCalendarPosts';
-
-const createButtonSize = 56;
 
 type PhoneCalendarProps = Pick<CalendarPosts, 'undated' | 'emptiness'>;
 
@@ -47,13 +44,7 @@ export function PhoneCalendar({
           <UndatedDrafts drafts={undated} />
         </View>
       </ScrollView>
-      <IconButton
-        icon={faPlus}
-        color="inverse"
-        label={t('common.createPost')}
-        onPress={create}
-        style={styles.create}
-      />
+      <FloatingButton label={t('common.createPost')} onPress={create} />
     </>
   );
 }
@@ -71,16 +62,6 @@ const styles = StyleSheet.create({
   agenda: {
     paddingHorizontal: space.lg,
     paddingTop: space.xs,
-    paddingBottom: createButtonSize + space.xxl,
-  },
-  create: {
-    position: 'absolute',
-    right: space.lg,
-    bottom: space.lg,
-    width: createButtonSize,
-    height: createButtonSize,
-    borderRadius: radius.dialog,
-    backgroundColor: colors.action,
-    boxShadow: shadows.raised,
+    paddingBottom: floatingClearance,
   },
 });

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ShownPost} from '../../../lib/store/shownPosts';
 import {colors, radius, space, tones, touchSize} from '../../../styles/theme';
 import {
-  NetworkIcon,
+  AccountBadge,
   PostThumbnail,
   statusLook,
   usePostButton,
@@ -26,12 +26,10 @@ export function PostLine({post}: PostLineProps): ReactElement {
       style={[styles.line, {backgroundColor: colors[ground]}]}>
       <View style={styles.row}>
         <View>
-          <PostThumbnail post={post} size={32} />
-          {account && (
-            <View style={styles.network}>
-              <NetworkIcon network={account.network} size={12} color="text" />
-            </View>
-          )}
+          <PostThumbnail post={post} size={28} />
+          <View style={[styles.mark, {backgroundColor: colors[ground]}]}>
+            <Icon icon={icon} size={10} color={ink} />
+          </View>
         </View>
         <View style={styles.words}>
           <Text variant="tiny" color={ink} numberOfLines={1}>
@@ -42,20 +40,11 @@ export function PostLine({post}: PostLineProps): ReactElement {
             color={ink}
             numberOfLines={1}
             style={styles.plain}>
-            {account?.handle}
+            {label}
           </Text>
-          <View style={styles.status}>
-            <Icon icon={icon} size={10} color={ink} />
-            <Text
-              variant="tiny"
-              color={ink}
-              numberOfLines={1}
-              style={styles.plain}>
-              {label}
-            </Text>
-          </View>
         </View>
       </View>
+      {account && <AccountBadge account={account} compact color={ink} />}
       <WaitingLabel post={post} color={ink} />
     </Touchable>
   );
@@ -65,12 +54,12 @@ const styles = StyleSheet.create({
   line: {
     minHeight: touchSize,
     justifyContent: 'center',
-    gap: space.xs,
+    gap: 2,
     padding: space.xs,
     borderRadius: radius.control,
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: 6},
-  network: {
+  mark: {
     position: 'absolute',
     right: -3,
     bottom: -3,
@@ -79,6 +68,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   words: {flex: 1},
-  plain: {flexShrink: 1, fontWeight: '400'},
-  status: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  plain: {fontWeight: '400'},
 });

@@ -105,7 +105,11 @@ export function ModalPanel({
         ) : (
           <View style={[styles.page, styles.body]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, hasSide && styles.besideSide]}>
+            {footer}
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -140,6 +144,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
   },
   titles: {flex: 1},
+  besideSide: {paddingLeft: sideWidth + space.lg},
   columns: {flexGrow: 1, flexShrink: 1, flexDirection: 'row'},
   side: {
     width: sideWidth,
