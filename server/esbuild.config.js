@@ -1,7 +1,4 @@
-import {readFileSync} from 'node:fs';
 import {build} from 'esbuild';
-
-const {dependencies} = JSON.parse(readFileSync('package.json', 'utf8'));
 
 await build({
   entryPoints: {
@@ -14,5 +11,6 @@ await build({
   format: 'esm',
   sourcemap: true,
   // core is TypeScript source, so it is the one package that is bundled.
-  external: Object.keys(dependencies).filter(name => name !== '@ninefold/core'),
+  packages: 'external',
+  alias: {'@ninefold/core': '../core/src/index.ts'},
 });
