@@ -1,8 +1,12 @@
 import {fork, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
+import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {WorkerOptions} from '../../server/src/jobs/worker';
 import {freePort} from '../freePort';
+import {bundleCopies} from './bundleCopies';
+
+let bundled: Promise<string> | undefined;
 
 /** A copy of the server in a process of its own. */
 export interface Copy {
@@ -26,15 +30,12 @@ export async function startCopy(
   port?: string,
 ): Promise<Copy> {
   const PORT = port ?? String(await freePort());
-  const entry = worker ? './copyMain.ts' : '../../server/src/main.ts';
-  const child = fork(
-    new URL(entry, import.meta.url),
-    [JSON.stringify(worker ?? {})],
-    {
-      env: {...env, PORT},
-      execArgv: ['--import', 'tsx'],
-    },
-  );
+  bundled ??= bundleCopies();
+  const entry = join(await bundled, worker ? 'copyMain.js' : 'main.js');
+  const child = fork(entry, [JSON.stringify(worker ?? {})], {
+    env: {...env, PORT},
+    execArgv: [],
+  });
   const exited = once(child, 'exit');
   const url = `http://127.0.0.1:${PORT}`;
   while (!(await isHealthy({url}))) {

@@ -9,7 +9,10 @@ const LINES_SHOWN = 50;
 
 /** Something that befell a post, and the post just after it. */
 export interface Happening {
-  post: PostRow;
+  post: Pick<
+    PostRow,
+    'id' | 'status' | 'scheduledAt' | 'errorCode' | 'errorMessage'
+  >;
   kind: PostEventKind;
 }
 
@@ -25,7 +28,7 @@ export async function addToHistory(
     id: post.id,
     kind,
     time: post.scheduledAt,
-    message: actorId ? null : post.errorMessage,
+    message: actorId || kind === 'scheduled' ? null : post.errorMessage,
   }));
   await tx.execute(sql`
     insert into ${postEvents} (post_id, kind, scheduled_at, message, actor_id)

@@ -3,6 +3,7 @@ import {SECOND_MS} from '@ninefold/core';
 import type {WorkerDatabase} from '../jobs/workerDatabase';
 import {notifyDue} from '../notifications/notifyDue';
 import type {Services} from '../services';
+import {dueAt} from './decide/outcome';
 import {gathered} from './gathered';
 import {Lane} from './lane';
 import {readAgenda, renewLeases, type LaneName} from './store/agenda';
@@ -15,12 +16,12 @@ import type {Decided, Turn} from './turn';
 
 /** Each step has places of its own. One that `givesWay` also rests while commits are behind. */
 const laneSettings = {
-  commit: {width: 1000, slowMs: SECOND_MS, givesWay: false},
+  commit: {width: 400, slowMs: SECOND_MS, givesWay: false},
   notify: {width: 1000, slowMs: SECOND_MS, givesWay: false},
-  check: {width: 200, slowMs: 5 * SECOND_MS, givesWay: false},
-  start: {width: 400, slowMs: 5 * SECOND_MS, givesWay: true},
-  prepare: {width: 400, slowMs: 5 * SECOND_MS, givesWay: true},
-  link: {width: 200, slowMs: 5 * SECOND_MS, givesWay: true},
+  check: {width: 100, slowMs: 5 * SECOND_MS, givesWay: false},
+  start: {width: 100, slowMs: 5 * SECOND_MS, givesWay: true},
+  prepare: {width: 100, slowMs: 5 * SECOND_MS, givesWay: true},
+  link: {width: 100, slowMs: 5 * SECOND_MS, givesWay: true},
 } satisfies Record<LaneName, object>;
 
 export const laneNames = Object.keys(laneSettings) as LaneName[];
@@ -122,7 +123,7 @@ export class Publisher {
         this.timing,
         turn,
       );
-      await this.record({...turn, outcome});
+      await this.record({turn, outcome});
     } finally {
       this.leases.delete(turn);
     }
@@ -134,17 +135,22 @@ export class Publisher {
     until = Date.now() + this.timing.leaseMs,
   ): Promise<void> {
     try {
-      const {saved, hasCalledNext} = await this.database.transact(async tx => {
-        const rows = await saveOutcomes(tx, batch);
-        const ended = batch.flatMap(({account, outcome: {event}}) =>
-          event === 'published' || event === 'failed' ? account.id : [],
-        );
-        return {saved: rows, hasCalledNext: await callNextInLine(tx, ended)};
+      const ended = batch.flatMap(({turn, outcome: {event}}) =>
+        event === 'published' || event === 'failed' ? turn.account.id : [],
+      );
+      const hasCalledNext = await this.database.transact(async tx => {
+        await saveOutcomes(tx, batch);
+        return callNextInLine(tx, ended);
       });
-      this.lanes.commit.wakeAt(hasCalledNext ? 0 : Infinity);
-      for (const {step, lookAt, scheduledAt} of saved) {
+      if (hasCalledNext) {
+        this.lanes.commit.wakeAt(Date.now());
+      }
+      for (const {turn, outcome} of batch) {
+        const {step = turn.post.step, lookAt} = outcome;
         if (step) {
-          this.lanes[step].wakeAt(Date.parse(lookAt ?? scheduledAt ?? ''));
+          this.lanes[step].wakeAt(
+            lookAt ? Date.parse(lookAt) : dueAt(turn.post),
+          );
         }
       }
     } catch (error) {

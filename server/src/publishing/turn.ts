@@ -14,6 +14,7 @@ export interface Turn {
   media: Pick<MediaRow, 'type' | 'storageKey'>[];
 }
 
-export interface Decided extends Pick<Turn, 'post' | 'account'> {
+export interface Decided {
+  turn: Turn;
   outcome: Outcome;
 }

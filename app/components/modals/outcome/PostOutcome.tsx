@@ -7,6 +7,7 @@ import {space} from '../../../styles/theme';
 import {PostHistory} from './PostHistory';
 import {PublishedNotice} from './PublishedNotice';
 import {PublishingNotice} from './PublishingNotice';
+import {ReopenButton} from './ReopenButton';
 import {TroubleNotice} from './TroubleNotice';
 import {UnconfirmedNotice} from './UnconfirmedNotice';
 
@@ -32,6 +33,7 @@ export function PostOutcome({post}: PostOutcomeProps): ReactElement | null {
   return (
     <View testID="outcome" style={styles.outcome}>
       <Notice post={post} account={account} />
+      <ReopenButton post={post} />
       <PostHistory post={post} />
     </View>
   );

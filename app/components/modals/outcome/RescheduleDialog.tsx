@@ -55,8 +55,10 @@ export function RescheduleDialog({
   const save = useAction(async () => {
     const outcome = await reschedulePosts(runtime, workspaceId, moved);
     if (outcome.state === 'refused') {
+      // A toast, as showing the change at once may have closed this dialog's host.
+      toast({message: outcome.error.message});
       plan.reload();
-      throw outcome.error;
+      return;
     }
     toast({
       message:

@@ -114,10 +114,9 @@ export async function claimPosts(
       behind.has(turn.post.id),
       moment,
     );
-    return {...turn, calls, outcome: {...outcome, ...(calls && lease)}};
+    return {turn, calls, outcome: Object.assign(outcome, calls ? lease : {})};
   });
   await saveOutcomes(tx, begun);
-  return begun.flatMap(({calls, outcome, ...turn}) =>
-    calls ? {...turn, post: {...turn.post, ...outcome}} : [],
-  );
+  begun.forEach(({turn, outcome}) => Object.assign(turn.post, outcome));
+  return begun.filter(({calls}) => calls).map(({turn}) => turn);
 }
