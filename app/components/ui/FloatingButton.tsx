@@ -10,7 +10,7 @@ import {useLayout} from './useLayout';
 const size = 56;
 
 /** The room to leave at the end of a list that scrolls under the button. */
-export const floatingClearance = size + space.xxl;
+export const floatingButtonClearance = size + space.xxl;
 
 /** A screen's way to add something. It rises while a toast takes its place. */
 export function FloatingButton(action: Action): ReactElement {

@@ -9,7 +9,6 @@ export {ErrorBoundary} from './ErrorBoundary';
 export {ErrorState} from './ErrorState';
 export {Field, type FieldProps} from './Field';
 export {FloatingButton, floatingButtonClearance} from './FloatingButton';
-export {FloatingButton, floatingClearance} from './FloatingButton';
 export {Icon, type IconDefinition} from './Icon';
 export {IconButton} from './IconButton';
 export {LoadingState} from './LoadingState';

@@ -67,7 +67,9 @@ describe('Calendar', () => {
     await start();
     const card = () => within(screen.getByTestId(`post-${post.id}`));
     expect(card().getByText('Auto')).toBeOnTheScreen();
-    act(() => void team.changePost(post, {status: 'failed'}));
+    act(() => {
+      team.changePost(post, {status: 'failed'});
+    });
     expect(card().getByText('Failed')).toBeOnTheScreen();
     expect(
       screen.getByLabelText(/13 January, 1 post, needs attention/),
@@ -165,7 +167,9 @@ describe('Post editor', () => {
     await start(`editor?postId=${post.id}`);
     type('Caption', 'Mine');
     const scheduledAt = '2027-01-20T15:00:00.000Z';
-    act(() => void team.changePost(post, {caption: 'Theirs', scheduledAt}));
+    act(() => {
+      team.changePost(post, {caption: 'Theirs', scheduledAt});
+    });
     expectShown('Saving puts your caption in place of theirs.');
     expectValue('Time', '15:00');
     await press('Schedule');
@@ -190,7 +194,9 @@ describe('Post editor', () => {
     expectShown('This post was changed elsewhere');
     expectValue('Caption', 'Too late');
 
-    act(() => void team.changePost(post, {status: 'published'}));
+    act(() => {
+      team.changePost(post, {status: 'published'});
+    });
     await press('Save as a new draft');
     expect(saved()).toMatchObject([
       {caption: post.caption, status: 'published'},
@@ -266,9 +272,13 @@ describe('links', () => {
       signedOut: true,
     });
     expect(screen.queryByLabelText('Caption')).toBeNull();
-    act(() => void runtime.store.dispatch(signedIn(team.session)));
+    act(() => {
+      runtime.store.dispatch(signedIn(team.session));
+    });
     await pass();
-    act(() => void runtime.store.dispatch(workspaceChosen(team.workspaceId)));
+    act(() => {
+      runtime.store.dispatch(workspaceChosen(team.workspaceId));
+    });
     await pass();
     expectValue('Caption', post.caption);
   });
@@ -280,7 +290,9 @@ describe('links', () => {
       timezone: 'Asia/Tokyo',
     });
     const {runtime} = await start();
-    act(() => void runtime.store.dispatch(workspaceChosen(other.id)));
+    act(() => {
+      runtime.store.dispatch(workspaceChosen(other.id));
+    });
     act(() => openLink(`editor?postId=${post.id}`));
     await pass();
     expectValue('Time', '11:00');

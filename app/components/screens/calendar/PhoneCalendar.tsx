@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, space} from '../../../styles/theme';
-import {FloatingButton, floatingClearance, Text} from '../../ui';
+import {FloatingButton, floatingButtonClearance, Text} from '../../ui';
 import {DayAgenda} from './DayAgenda';
 import {DayGrid} from './DayGrid';
 import {EmptyCalendar} from './EmptyCalendar';
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   agenda: {
     paddingHorizontal: space.lg,
     paddingTop: space.xs,
-    paddingBottom: floatingClearance,
+    paddingBottom: floatingButtonClearance,
   },
 });
