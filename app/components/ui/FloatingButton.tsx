@@ -1,27 +1,30 @@
-import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useContext, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, radius, shadows, space} from '../../styles/theme';
 import type {Action} from './Button';
+import type {IconDefinition} from './Icon';
 import {IconButton} from './IconButton';
 import {OverlayStateContext} from './overlays/context';
 import {useLayout} from './useLayout';
 
 const size = 56;
 
-/** The room to leave at the end of a list that scrolls under the button. */
-export const floatingButtonClearance = size + space.xxl;
+/** The room that lets the end of a list scroll clear of the button. */
+export const floatingButtonClearance = size + 2 * space.lg;
 
-/** A screen's way to add something. It rises while a toast takes its place. */
-export function FloatingButton(action: Action): ReactElement {
+interface FloatingButtonProps extends Action {
+  icon: IconDefinition;
+}
+
+/** A screen's main action, under the thumb. */
+export function FloatingButton(props: FloatingButtonProps): ReactElement {
   const {toast} = useContext(OverlayStateContext);
   const {wide} = useLayout();
   return (
     <IconButton
-      {...action}
-      icon={faPlus}
+      {...props}
       color="inverse"
-      style={[styles.button, toast && !wide && styles.raised]}
+      style={[styles.button, toast && !wide && styles.aboveToast]}
     />
   );
 }
@@ -37,5 +40,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.action,
     boxShadow: shadows.raised,
   },
-  raised: {bottom: 96},
+  aboveToast: {bottom: floatingButtonClearance + space.sm},
 });

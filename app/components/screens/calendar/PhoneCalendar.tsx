@@ -1,3 +1,4 @@
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -44,7 +45,11 @@ export function PhoneCalendar({
           <UndatedDrafts drafts={undated} />
         </View>
       </ScrollView>
-      <FloatingButton label={t('common.createPost')} onPress={create} />
+      <FloatingButton
+        icon={faPlus}
+        label={t('common.createPost')}
+        onPress={create}
+      />
     </>
   );
 }
