@@ -12,4 +12,6 @@ const runtime = createRuntime({
 createRoot(document.getElementById('root')!).render(<App runtime={runtime} />);
 
 // Browsers offer service workers over HTTPS and on localhost only.
-void navigator.serviceWorker?.register('/app/serviceWorker.js');
+navigator.serviceWorker?.register('/app/serviceWorker.js').catch(() => {
+  // The connection dropped. The next visit tries again.
+});
