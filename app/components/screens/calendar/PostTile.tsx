@@ -5,11 +5,11 @@ import {colors, radius, shadows, space} from '../../../styles/theme';
 import {
   AccountBadge,
   PostThumbnail,
-  StatusPill,
+  statusLook,
   usePostButton,
   WaitingLabel,
 } from '../../shared';
-import {Text, Touchable} from '../../ui';
+import {Pill, Text, Touchable} from '../../ui';
 
 interface PostTileProps {
   post: ShownPost;
@@ -28,7 +28,7 @@ export function PostTile({post}: PostTileProps): ReactElement {
       </View>
       {account && <AccountBadge account={account} compact />}
       <View style={styles.top}>
-        <StatusPill post={post} />
+        <Pill {...statusLook(post)} style={styles.status} />
       </View>
       <WaitingLabel post={post} />
     </Touchable>
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
+  status: {gap: 2, paddingHorizontal: space.xs},
   time: {flexGrow: 1, flexBasis: 38},
 });
