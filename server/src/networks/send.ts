@@ -1,3 +1,4 @@
+import {EventEmitter} from 'node:events';
 import {Agent, request, type Dispatcher, type FormData} from 'undici';
 import {inDoubt, type Fault} from './result';
 
@@ -113,9 +114,10 @@ export async function send(
 ): Promise<Reply | Fault> {
   const endsAt = deadline?.getTime() ?? Date.now() + CALL_TIMEOUT_MS;
   const progress: Progress = {endsAt, wasSent: false};
-  const abort = new AbortController();
+  // undici takes an emitter as a signal, which is much lighter than an AbortController.
+  const abort = new EventEmitter();
   const timer = setTimeout(
-    () => abort.abort(),
+    () => abort.emit('abort'),
     Math.max(0, endsAt - Date.now()),
   );
   try {
@@ -123,7 +125,7 @@ export async function send(
       ...options,
       dispatcher,
       opaque: progress,
-      signal: abort.signal,
+      signal: abort,
     });
     return {status: statusCode, headers, json: parseJson(await body.text())};
   } catch {
