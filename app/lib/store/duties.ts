@@ -1,4 +1,4 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {
   compareSlots,
   mayHandPost,
@@ -44,6 +44,9 @@ export const selectIsApprover = (state: RootState): boolean =>
     approverIds.includes(selectUserId(state)),
   );
 
+// A change to one post must not word a thousand reminders again.
+const reminderOf = weakMapMemoize(reminderFor);
+
 /** In all of the user's workspaces, soonest first. */
 export const selectDuties = createSelector(
   [selectPostsById, selectEveryAccount, selectWorkspaces, selectUserId],
@@ -62,7 +65,7 @@ export const selectDuties = createSelector(
           post,
           account,
           isApprover: account.approverIds.includes(userId),
-          reminder: reminderFor(post, account, at),
+          reminder: reminderOf(post, account, at),
         };
       }),
 );

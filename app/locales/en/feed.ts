@@ -32,9 +32,9 @@ export const feed = {
   },
   moveKind: {label: 'What a drop does', swap: 'Swap', insert: 'Insert'},
   status: {
-    few: '{{count}} upcoming',
-    hold: '{{count}} upcoming · hold to move',
-    drag: '{{count}} upcoming · drag to move',
+    few: '{{count}} upcoming, {{zone}}',
+    hold: '{{count}} upcoming, {{zone}}. Hold\u00a0to\u00a0move.',
+    drag: '{{count}} upcoming, {{zone}}. Drag\u00a0to\u00a0move.',
     lifted: 'Drop it on another post',
     carried: 'Picked up. Choose where it goes',
     over: 'Moves to {{time}}',

@@ -13,10 +13,9 @@ test('an offline move waits, survives a restart and is then sent', async ({
   const [early, late] = await plan(team, ['10:00', '14:00']);
   await open('feed');
   await expect(tile(page, early)).toBeVisible();
+  await page.evaluate(() => navigator.serviceWorker.ready);
   await page.waitForFunction(
-    id =>
-      navigator.serviceWorker.controller &&
-      JSON.stringify(localStorage).includes(id),
+    id => JSON.stringify(localStorage).includes(id),
     early.id,
   );
   await context.setOffline(true);

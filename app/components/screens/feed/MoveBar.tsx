@@ -53,7 +53,10 @@ export function MoveBar({planner}: MoveBarProps): ReactElement {
   ).length;
 
   const howToMove = wide ? 'drag' : 'hold';
-  const tally = t(`feed.status.${count < 2 ? 'few' : howToMove}`, {count});
+  const tally = t(`feed.status.${count < 2 ? 'few' : howToMove}`, {
+    count,
+    zone: zoneName,
+  });
 
   useEffect(() => {
     // iOS has no live regions.
@@ -72,7 +75,7 @@ export function MoveBar({planner}: MoveBarProps): ReactElement {
         numberOfLines={2}
         maxFontSizeMultiplier={1.2}
         style={styles.words}>
-        {words ?? `${tally}\n${zoneName}`}
+        {words ?? tally}
       </Text>
       <Segmented
         label={t('feed.moveKind.label')}

@@ -26,6 +26,8 @@ export function LiftedTile({drag}: LiftedTileProps): ReactElement | null {
   const [height] = useState(() => new Animated.Value(0));
   const transform = useMemo(
     () => [
+      // Gives it a layer of its own in a browser, so that moving it repaints nothing.
+      {perspective: 1000},
       ...drag.position.getTranslateTransform(),
       {scale: height.interpolate({inputRange: [0, 1], outputRange: [1, 1.05]})},
       {

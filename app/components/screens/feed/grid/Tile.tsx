@@ -2,6 +2,7 @@ import type {MoveLock} from '@ninefold/core';
 import {
   memo,
   useEffect,
+  useMemo,
   useRef,
   type ComponentRef,
   type ReactElement,
@@ -43,7 +44,20 @@ export const Tile = memo(function FeedTileButton({
   const explains = useDragState(store, state => state.explainedId === tile.id);
   const takesFocus = useDragState(store, state => state.focusId === tile.id);
   const button = useRef<ComponentRef<typeof View>>(null);
-  const time = timeOf(tile);
+  const label = useMemo(
+    () => spokenLabel(format, tile, lock),
+    [format, tile, lock],
+  );
+  const marks = useMemo(() => {
+    const time = timeOf(tile);
+    return (
+      <TileMarks
+        tile={tile}
+        lock={lock}
+        time={time && shortTime(format, today, time)}
+      />
+    );
+  }, [format, today, tile, lock]);
   const refusal = (isTarget || explains) && lock;
 
   useEffect(() => {
@@ -58,7 +72,7 @@ export const Tile = memo(function FeedTileButton({
       ref={button}
       role="button"
       testID={`tile-${tile.id}`}
-      aria-label={spokenLabel(format, tile, lock)}
+      aria-label={label}
       onPress={() => onPress(tile)}
       onLongPress={lock && (() => store.set({explainedId: tile.id}))}
       style={({pressed}) => [
@@ -74,13 +88,7 @@ export const Tile = memo(function FeedTileButton({
             <View style={styles.dashes} />
           </View>
         )}
-        {!isPreview && !refusal && (
-          <TileMarks
-            tile={tile}
-            lock={lock}
-            time={time && shortTime(format, today, time)}
-          />
-        )}
+        {!isPreview && !refusal && marks}
         {refusal ? (
           <LockReason lock={refusal} />
         ) : (

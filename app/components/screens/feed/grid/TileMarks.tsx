@@ -7,9 +7,9 @@ import type {ComponentProps, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {isPlanned, type FeedTile} from '../../../../lib/services/feed/tiles';
 import {i18n} from '../../../../locales';
-import {colors, radius, space} from '../../../../styles/theme';
+import {colors, radius, space, tones} from '../../../../styles/theme';
 import {statusLook, WaitingLabel} from '../../../shared';
-import {Icon, Pill} from '../../../ui';
+import {Icon, Pill, Text} from '../../../ui';
 import {isByHand} from './tileWords';
 
 interface TileMarksProps {
@@ -36,6 +36,7 @@ function flagOf({
 export function TileMarks(props: TileMarksProps): ReactElement {
   const {tile, lock, time} = props;
   const flag = flagOf(props);
+  const {ink, ground} = tones[lock === 'published' ? 'neutral' : 'overlay'];
   const icons = [
     isByHand(tile) && faBell,
     tile.format === 'carousel' && faClone,
@@ -58,11 +59,11 @@ export function TileMarks(props: TileMarksProps): ReactElement {
       )}
       {flag && <Pill {...flag} style={styles.pill} />}
       {time !== null && (
-        <Pill
-          label={time}
-          tone={lock === 'published' ? 'neutral' : 'overlay'}
-          style={styles.pill}
-        />
+        <View style={[styles.time, {backgroundColor: colors[ground]}]}>
+          <Text variant="tiny" color={ink} maxFontSizeMultiplier={1.5}>
+            {time}
+          </Text>
+        </View>
       )}
     </View>
   );
@@ -91,4 +92,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.warningGround,
   },
   pill: {paddingHorizontal: 6},
+  time: {
+    maxWidth: '100%',
+    paddingHorizontal: 6,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+  },
 });

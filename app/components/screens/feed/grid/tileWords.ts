@@ -30,7 +30,8 @@ export function shortTime(
       day === today
         ? i18n.t('common.time.today')
         : formatDay(day, shares('2027-01'.length) ? 'brief' : 'date'),
-    time: format.clock(time),
+    // A narrow tile breaks the line before the time, never before its AM or PM.
+    time: format.clock(time).replace(' ', '\u00a0'),
   });
 }
 
