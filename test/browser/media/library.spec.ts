@@ -130,16 +130,14 @@ test('on a computer: drop, page, filter, label, and delete unless a post needs i
   const post = await team.addPost(await team.addPersonal(), {
     mediaIds: [used.id],
   });
-  await stack.services.db
-    .insert(media)
-    .values(
-      Array.from({length: 120}, (_, age) => ({
-        ...used,
-        id: randomUUID(),
-        label: `Old ${age}`,
-        createdAt: fromNow(-(age + 1) * MINUTE_MS),
-      })),
-    );
+  await stack.services.db.insert(media).values(
+    Array.from({length: 120}, (_, age) => ({
+      ...used,
+      id: randomUUID(),
+      label: `Old ${age}`,
+      createdAt: fromNow(-(age + 1) * MINUTE_MS),
+    })),
+  );
   await page.setViewportSize({width: 1440, height: 900});
   await open('library');
   await button(page, 'Old 9, Photo').hover();

@@ -16,7 +16,9 @@ test('slides picked C, A, B are published so, though C arrives last', async ({
   let release = () => {};
   await context.route(
     '**/media',
-    route => void (release = () => route.continue()),
+    route => {
+      release = () => route.continue();
+    },
     {times: 1},
   );
   await open('editor');

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {clipLength, codecWarning} from '../../../lib/helpers/mediaWords';
 import {usePlatform} from '../../../lib/platform/context';
-import {radius, space} from '../../../styles/theme';
+import {colors, radius, space} from '../../../styles/theme';
 import {Banner, Text} from '../../ui';
 import {Stage} from './Stage';
 import {WholePhoto} from './WholePhoto';
@@ -19,7 +19,7 @@ interface MediaViewProps {
 export function MediaView({item}: MediaViewProps): ReactElement {
   const {t} = useTranslation();
   const {VideoPlayer} = usePlatform();
-  const screen = useWindowDimensions();
+  const stage = [styles.stage, {maxHeight: useWindowDimensions().height / 2}];
   // A video must not play on under a post that was opened from here.
   const isInFront = useIsFocused();
   const [cannotPlay, setCannotPlay] = useState(false);
@@ -40,15 +40,15 @@ export function MediaView({item}: MediaViewProps): ReactElement {
   ];
   return (
     <View style={styles.column}>
-      <Stage
-        picture={item}
-        style={[styles.stage, {maxHeight: screen.height / 2}]}>
-        {item.type === 'photo' ? (
+      {item.type === 'photo' ? (
+        <Stage picture={item} style={stage}>
           <View accessible role="img" aria-label={name} style={styles.fill}>
             <WholePhoto photo={item} />
           </View>
-        ) : (
-          isInFront && (
+        </Stage>
+      ) : (
+        <View style={[stage, styles.player]}>
+          {isInFront && (
             <VideoPlayer
               autoPlay
               uri={item.url}
@@ -57,9 +57,9 @@ export function MediaView({item}: MediaViewProps): ReactElement {
               onError={() => setCannotPlay(true)}
               style={styles.fill}
             />
-          )
-        )}
-      </Stage>
+          )}
+        </View>
+      )}
       <Text variant="small" color="quiet" centered>
         {facts.filter(Boolean).join(' · ')}
       </Text>
@@ -73,5 +73,6 @@ export function MediaView({item}: MediaViewProps): ReactElement {
 const styles = StyleSheet.create({
   column: {gap: space.sm},
   stage: {height: 440, borderRadius: radius.card},
+  player: {overflow: 'hidden', backgroundColor: colors.text},
   fill: {flex: 1},
 });

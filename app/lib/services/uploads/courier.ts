@@ -45,8 +45,11 @@ export function createCourier(
   let attempt: AbortController | undefined;
   let isHalted = false;
 
-  const show = (changes: Partial<PendingUpload>): void =>
-    void (isHalted || store.dispatch(uploadChanged({...changes, id})));
+  function show(changes: Partial<PendingUpload>): void {
+    if (!isHalted) {
+      store.dispatch(uploadChanged({...changes, id}));
+    }
+  }
 
   function halt(): void {
     isHalted = true;

@@ -57,9 +57,9 @@ export function readFields(
         void admission.then(folder => decide(null, folder !== null));
       },
       storage: multer.diskStorage({
-        destination: (_request, _file, use) =>
-          void admission.then(folder => use(null, String(folder))),
-        filename: (_request, {fieldname}, use) => use(null, fieldname),
+        destination: (_request, _file, answer) =>
+          admission.then(folder => answer(null, String(folder))),
+        filename: (_request, {fieldname}, answer) => answer(null, fieldname),
       }),
     }).fields(['file', 'poster'].map(name => ({name, maxCount: 1})));
 
