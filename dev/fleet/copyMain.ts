@@ -1,3 +1,4 @@
+import {describeError} from '../../server/src/log';
 import {readSettings} from '../../server/src/settings';
 import {startServer} from '../../server/src/startServer';
 
@@ -11,4 +12,7 @@ process.on('disconnect', () => process.exit(1));
 
 await startServer(readSettings(process.env), {
   worker: JSON.parse(process.argv[2] ?? '{}'),
+}).catch(error => {
+  console.error(`A copy cannot start. ${describeError(error).message}`);
+  process.exit(1);
 });

@@ -15,14 +15,12 @@ import {handPostingHandlers} from './handPosting';
 import {mediaHandlers} from './media';
 import {peopleHandlers} from './people';
 import {postHandlers} from './posts';
-import {publishingHandlers} from './publishing';
 
 const handlers: FakeHandlers = {
   ...peopleHandlers,
   ...accountHandlers,
   ...mediaHandlers,
   ...postHandlers,
-  ...publishingHandlers,
   ...feedHandlers,
   ...handPostingHandlers,
 };

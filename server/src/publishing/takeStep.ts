@@ -12,7 +12,7 @@ import {
 import type {Services} from '../services';
 import {afterCheck, doubtOf} from './decide/afterCheck';
 import {afterCommit, afterLink} from './decide/afterCommit';
-import {afterPrepare} from './decide/afterPrepare';
+import {afterPrepare, isLostPoll} from './decide/afterPrepare';
 import type {Moment, Outcome} from './decide/outcome';
 import {withoutKnownPosts} from './store/withoutKnownPosts';
 import type {Timing} from './timing';
@@ -62,14 +62,17 @@ export async function takeStep(
         url: links.sign(storageKey),
         path: mediaPath(settings, storageKey),
       }));
+      if (slides.length < post.mediaIds.length) {
+        return afterPrepare(post, faulted(MEDIA_GONE), moment());
+      }
       // A token that would end before the due time is refreshed now, and not then.
-      const result =
-        slides.length < post.mediaIds.length
-          ? faulted(MEDIA_GONE)
-          : await ask(
-              access => network.prepare(access, {caption, slides}, prepared),
-              timing.prepareAheadMs + timing.orderWaitMs,
-            );
+      const prepare = () =>
+        ask(
+          access => network.prepare(access, {caption, slides}, prepared),
+          timing.prepareAheadMs + timing.orderWaitMs,
+        );
+      const first = await prepare();
+      const result = isLostPoll(post, first) ? await prepare() : first;
       return afterPrepare(post, result, moment());
     }
     case 'commit': {

@@ -6,6 +6,7 @@ import {eventually, publishingTeam} from './support';
 
 // The durations are the real ones but for these, and tests move a post's own times instead.
 const stack = stackForFile({
+  instagram: {photoMs: 100},
   worker: {
     processingPollMs: 50,
     earlyRetryMs: [20, 20, 20],
@@ -82,6 +83,31 @@ describe.concurrent('clear faults', () => {
     expect((await team.history(post)).filter(({message}) => message)).toEqual(
       [],
     );
+  });
+
+  test('one failed question about the processing costs no attempt', async () => {
+    const team = await publishingTeam(stack);
+    const post = await team.schedule();
+    await team.prepare(post);
+    team.failNext({call: 'status', error: 'badGateway'});
+    await team.makeDue(post);
+
+    await team.reaches(post, {status: 'published', attempts: 0});
+    expect(team.calls('create')).toHaveLength(1);
+  });
+
+  test('a video that cannot be processed gets one new container, and no more', async () => {
+    const team = await publishingTeam(stack);
+    team.failNext({call: 'process', error: 'videoProcessing', times: 2});
+    const post = await team.postNow();
+    await team.reaches(post, {
+      status: 'publishing',
+      errorCode: 'video_processing',
+    });
+    await team.skipWait(post);
+
+    await team.reaches(post, {status: 'failed', attempts: 1});
+    expect(team.calls('create')).toHaveLength(2);
   });
 
   test('media that cannot be fetched twice, and then can, makes one post and no alarm', async () => {
@@ -235,6 +261,31 @@ describe.concurrent('unclear answers', () => {
     await team.reaches(post, {status: 'published', attempts: 1});
     expect(team.calls('list').length).toBeGreaterThanOrEqual(looks + 2);
     expect(team.live()).toHaveLength(1);
+  });
+
+  test('X calling the retry a duplicate, while its list hides the post, leaves it unconfirmed', async () => {
+    const team = await publishingTeam(stack);
+    const {id, externalId} = await team.addX();
+    stack.x.configure({idempotency: false, refuseDuplicates: true});
+    stack.x.lagLists(HOUR_MS);
+    stack.x.failNext({
+      call: 'publish',
+      error: 'dropped',
+      yetDone: true,
+      externalId,
+    });
+    const post = await team.addPost({id}, {mediaIds: []});
+    await team.makeDue(post);
+
+    for (const attempts of [0, 1]) {
+      await team.reaches(post, {
+        attempts,
+        doubt: expect.objectContaining({looks: 4}),
+      });
+      await team.rewrite(post, {sentAt: fromNow(-90_000), lookAt: fromNow()});
+    }
+    await team.reaches(post, {status: 'failed', errorCode: 'unconfirmed'});
+    expect(stack.x.published(externalId)).toHaveLength(1);
   });
 
   test('a network that cannot be searched leaves the post unconfirmed, and Try again sends it', async () => {

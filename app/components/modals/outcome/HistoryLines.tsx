@@ -42,7 +42,7 @@ export function HistoryLines({post}: HistoryLinesProps): ReactElement {
             {t(`outcome.history.${event.kind}`, {
               context: event.actorId ? 'person' : undefined,
               name: event.actorName ?? t('outcome.history.formerMember'),
-              time: event.scheduledAt && format.dayAndTime(event.scheduledAt),
+              time: format.dayAndTime(event.scheduledAt ?? event.at),
             })}
           </Text>
           {event.message ? <Text variant="small">{event.message}</Text> : null}

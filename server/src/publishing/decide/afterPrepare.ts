@@ -77,6 +77,19 @@ export function stillProcessing(
     : {step: 'prepare', lookAt: at(now + timing.processingPollMs)};
 }
 
+/** A video is asked after dozens of times, so one failed question is asked again before it counts. */
+export function isLostPoll(
+  {prepared}: PostState,
+  result: NetworkResult<Preparation>,
+): boolean {
+  return (
+    prepared !== null &&
+    !result.ok &&
+    result.fault.action === 'retry' &&
+    !result.fault.prepareAgain
+  );
+}
+
 export function afterPrepare(
   post: PostState,
   result: NetworkResult<Preparation>,

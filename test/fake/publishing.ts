@@ -1,3 +1,0 @@
-import type {FakeHandlers} from './data';
-
-export const publishingHandlers: FakeHandlers = {};
