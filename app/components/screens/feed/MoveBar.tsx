@@ -1,41 +1,15 @@
 import type {MoveKind} from '@ninefold/core';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, Platform, StyleSheet, View} from 'react-native';
-import {lockOf} from '../../../lib/services/feed/tiles';
+import {StyleSheet, View} from 'react-native';
 import {moveKindChosen} from '../../../lib/store/feed';
 import {useAppDispatch, useAppSelector} from '../../../lib/store/hooks';
 import {space} from '../../../styles/theme';
-import {useTimeFormat} from '../../shared';
-import {Segmented, Text, useLayout} from '../../ui';
-import {isInHand, useDragState} from './drag/dragState';
-import {timeOf} from './grid/tileWords';
+import {Segmented} from '../../ui';
+import {MoveStatus} from './MoveStatus';
 import type {Planner} from './usePlanner';
 
 const moveKinds: MoveKind[] = ['swap', 'insert'];
-
-/** What letting go now would do. */
-function useDragWords({dragStore, tiles}: Planner): string | null {
-  const {t} = useTranslation();
-  const {dayAndTime} = useTimeFormat();
-  const state = useDragState(dragStore, current => current);
-  const tile =
-    state.target ??
-    (state.explainedId && tiles.find(({id}) => id === state.explainedId));
-  if (!tile) {
-    return isInHand(state)
-      ? t(`feed.status.${state.phase === 'carried' ? 'carried' : 'lifted'}`)
-      : null;
-  }
-  const lock = lockOf(tile, Date.now());
-  const time = timeOf(tile);
-  if (lock) {
-    return t(`feed.locks.${lock}`);
-  }
-  return time
-    ? t('feed.status.over', {time: dayAndTime(time)})
-    : t('feed.status.overUndated');
-}
 
 interface MoveBarProps {
   planner: Planner;
@@ -43,40 +17,11 @@ interface MoveBarProps {
 
 export function MoveBar({planner}: MoveBarProps): ReactElement {
   const {t} = useTranslation();
-  const {wide} = useLayout();
-  const {zoneName} = useTimeFormat();
   const dispatch = useAppDispatch();
   const moveKind = useAppSelector(state => state.feed.moveKind);
-  const words = useDragWords(planner);
-  const count = planner.planned.filter(
-    ({status}) => status === 'draft' || status === 'scheduled',
-  ).length;
-
-  const howToMove = wide ? 'drag' : 'hold';
-  const tally = t(`feed.status.${count < 2 ? 'few' : howToMove}`, {
-    count,
-    zone: zoneName,
-  });
-
-  useEffect(() => {
-    // iOS has no live regions.
-    if (words && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(words);
-    }
-  }, [words]);
-
   return (
     <View style={styles.bar}>
-      <Text
-        aria-live="polite"
-        variant={words ? 'label' : 'small'}
-        color={words ? 'selected' : 'quiet'}
-        // Two lines fit beside the switch, so the grid never shifts under a finger.
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.2}
-        style={styles.words}>
-        {words ?? tally}
-      </Text>
+      <MoveStatus planner={planner} />
       <Segmented
         label={t('feed.moveKind.label')}
         options={moveKinds.map(value => ({
@@ -92,5 +37,4 @@ export function MoveBar({planner}: MoveBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  words: {flex: 1},
 });

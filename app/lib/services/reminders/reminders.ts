@@ -1,4 +1,4 @@
-import {isAnyOf} from '@reduxjs/toolkit';
+import {isAnyOf, weakMapMemoize} from '@reduxjs/toolkit';
 import {fromNow, notificationIdOf, type PushMessage} from '@ninefold/core';
 import {i18n} from '../../../locales';
 import {liveEventHeard} from '../../store/connection';
@@ -17,7 +17,7 @@ import {createTray} from './tray';
 export type TestResult = 'pushed' | 'local' | 'failed';
 
 export interface Reminders {
-  /** Hears the messages that the system will not show, so that an open app can. */
+  /** Hears the messages that the system will not show, so that an open app can, and each `clear`. */
   onUnshown(listener: (message: PushMessage) => void): () => void;
   /** The person is looking at the post, so its reminder has done its job. */
   dismiss(reminder: PushMessage): void;
@@ -26,8 +26,11 @@ export interface Reminders {
   sendTest(): Promise<TestResult>;
 }
 
+// Remembered, as every change to any post compares all duties.
+const asText = weakMapMemoize((...facts: unknown[]) => JSON.stringify(facts));
+
 const factsOf = ({reminder, isApprover, post}: Duty): string =>
-  JSON.stringify([reminder, isApprover, post.mediaIds]);
+  asText(reminder, isApprover, post.mediaIds);
 
 function notAmong(duties: Duty[], others: Duty[]): string[] {
   const known = new Set(others.map(factsOf));
@@ -52,7 +55,8 @@ export function createReminders(basics: Basics, sync: Sync): Reminders {
         await notifications.cancel(notificationIdOf(message));
         store.dispatch(messageTold({...message, kind: 'reminder'}));
         await tray.plan();
-      } else if (await tray.tell(message)) {
+      }
+      if (message.kind === 'clear' || (await tray.tell(message))) {
         listeners.forEach(listener => listener(message));
       }
     });
@@ -102,6 +106,12 @@ export function createReminders(basics: Basics, sync: Sync): Reminders {
     matcher: isAnyOf(pushToggled, signedOut),
     async effect() {
       await Promise.allSettled([tidy(() => true), register()]);
+    },
+  });
+  listen({
+    actionCreator: signedOut,
+    async effect() {
+      await Promise.allSettled([platform.handOff.forgetFetched()]);
     },
   });
   listen({
