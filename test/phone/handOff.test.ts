@@ -165,4 +165,6 @@ test('the cache stops at its bound, and drops what is no longer wanted', async (
   expect([...shelf.keys()]).toEqual(['old', 'a']);
   await cache.fetchAhead(slides);
   expect([...shelf.keys()]).toEqual(['a', 'b', 'c']);
+  await cache.forgetFetched();
+  expect(shelf.size).toBe(0);
 });

@@ -34,6 +34,8 @@ export interface OpenRequest {
 export interface HandOff {
   /** Fills a bounded cache, most urgent slide first. It never rejects. */
   fetchAhead(slides: Slide[]): Promise<void>;
+  /** Empties that cache. */
+  forgetFetched(): Promise<void>;
   /** Call it from a tap. Rejects if a slide cannot be fetched or written. */
   save(request: SaveRequest): Promise<'saved' | 'denied' | 'cancelled'>;
   /** 'missing': the app is not installed. 'blocked': by a pop-up blocker. */

@@ -19,6 +19,7 @@ export interface SlideShelf<Entry extends CachedSlide> {
 export interface SlideCache<Entry> {
   get(slide: Slide): Promise<Entry>;
   fetchAhead(slides: Slide[]): Promise<void>;
+  forgetFetched(): Promise<void>;
 }
 
 export function createSlideCache<Entry extends CachedSlide>(
@@ -59,6 +60,12 @@ export function createSlideCache<Entry extends CachedSlide>(
     }
   }
 
-  // Saving fetches whatever is missing, and reports a failure then.
-  return {get, fetchAhead: slides => fillAndTrim(slides).catch(() => {})};
+  return {
+    get,
+    // Saving fetches whatever is missing, and reports a failure then.
+    fetchAhead: slides => fillAndTrim(slides).catch(() => {}),
+    async forgetFetched() {
+      await Promise.all((await shelf.list()).map(({key}) => shelf.remove(key)));
+    },
+  };
 }

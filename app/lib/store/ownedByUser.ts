@@ -16,12 +16,19 @@ function userAfter(action: UnknownAction): string | null | undefined {
   return signedOut.match(action) ? null : undefined;
 }
 
+/** For typed text, which waits out an expired session as the outbox does. */
+export function authorAfter(action: UnknownAction): string | null | undefined {
+  const hasLeft = signedOut.match(action) && action.payload === 'chosen';
+  return hasLeft ? null : (userAfter(action) ?? undefined);
+}
+
 /** Empties a slice whenever the user changes. */
 export function ownedByUser<State extends object>(
   reducer: Reducer<State>,
+  ownerAfter = userAfter,
 ): Reducer<State> {
   return (state, action) => {
-    const keptFor = userAfter(action);
+    const keptFor = ownerAfter(action);
     return keptFor === undefined ||
       (state && Reflect.get(state, 'keptFor') === keptFor)
       ? reducer(state, action)

@@ -15,6 +15,8 @@ export interface HandProgress {
   saved?: SavedSlide[];
   /** `away` lasts until the person has been asked whether it went out. */
   trip?: 'away' | 'back';
+  /** The post's time when the trip began. */
+  seenDueAt?: string;
 }
 
 /** What this device knows of its own notifications. */
@@ -27,6 +29,8 @@ interface RemindersState {
   /** When each notification that was set ahead fires. */
   planned: ById<string>;
   progress: ById<HandProgress>;
+  /** The posts whose media is being saved, which goes on if their screen is closed. */
+  saving: ById<true>;
 }
 
 const initialState: RemindersState = {
@@ -36,6 +40,7 @@ const initialState: RemindersState = {
   told: {},
   planned: {},
   progress: {},
+  saving: {},
 };
 
 function withLatest<Item>(
@@ -70,6 +75,12 @@ export const remindersSlice = createSlice({
     remindersPlanned(state, {payload}: PayloadAction<ById<string>>) {
       state.planned = payload;
     },
+    savingBegan({saving}, {payload: postId}: PayloadAction<string>) {
+      saving[postId] = true;
+    },
+    savingEnded({saving}, {payload: postId}: PayloadAction<string>) {
+      delete saving[postId];
+    },
     progressMade(
       state,
       {payload}: PayloadAction<HandProgress & {postId: string}>,
@@ -96,6 +107,8 @@ export const {
   accessRead,
   messageTold,
   remindersPlanned,
+  savingBegan,
+  savingEnded,
   progressMade,
 } = remindersSlice.actions;
 export const {selectIsPushOn, selectAccess} = remindersSlice.selectors;

@@ -7,7 +7,12 @@ import {
   type Store,
   type TypedStartListening,
 } from '@reduxjs/toolkit';
-import {persistReducer, persistStore, type PersistConfig} from 'redux-persist';
+import {
+  persistReducer,
+  persistStore,
+  type PersistConfig,
+  type Persistor,
+} from 'redux-persist';
 import type {KeyValueStorage} from '../platform/device';
 import {connectionSlice} from './connection';
 import {directorySlice} from './directory';
@@ -15,7 +20,7 @@ import {feedSlice, storedProfilePosts} from './feed';
 import {mediaSlice, storedMedia} from './media';
 import {noticesSlice} from './notices';
 import {outboxSlice} from './outbox';
-import {ownedByUser, storedStateOpened} from './ownedByUser';
+import {authorAfter, ownedByUser, storedStateOpened} from './ownedByUser';
 import {postsSlice, storedPosts} from './posts';
 import {remindersSlice} from './reminders';
 import {sessionSlice} from './session';
@@ -30,9 +35,9 @@ const reducers = {
   media: ownedByUser(mediaSlice.reducer),
   feed: ownedByUser(feedSlice.reducer),
   outbox: ownedByUser(outboxSlice.reducer),
-  notices: ownedByUser(noticesSlice.reducer),
+  notices: ownedByUser(noticesSlice.reducer, authorAfter),
   reminders: ownedByUser(remindersSlice.reducer),
-  unsaved: ownedByUser(unsavedSlice.reducer),
+  unsaved: ownedByUser(unsavedSlice.reducer, authorAfter),
   uploads: ownedByUser(uploadsSlice.reducer),
 };
 
@@ -50,7 +55,7 @@ const stored: Partial<Record<keyof RootState, Storing>> = {
   session: {},
   directory: {},
   notices: {},
-  reminders: {blacklist: ['access']},
+  reminders: {blacklist: ['access', 'saving']},
   unsaved: {},
   uploads: {blacklist: ['pending']},
   posts: {
@@ -72,6 +77,8 @@ export interface AppStore {
   listen: TypedStartListening<RootState>;
   /** Resolves once what the device had stored is back. */
   opened: Promise<void>;
+  /** Stores now what a timer would, since a phone stops timers in the background. */
+  persist(): Promise<void>;
 }
 
 export function createAppStore(storage: KeyValueStorage): AppStore {
@@ -96,13 +103,19 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
         listeners.middleware,
       ),
   });
+  let persistor: Persistor;
   const opened = new Promise<void>(resolve => {
-    persistStore(store, null, () => {
+    persistor = persistStore(store, null, () => {
       store.dispatch(
         storedStateOpened(store.getState().session.user?.id ?? null),
       );
       resolve();
     });
   });
-  return {store, listen: listeners.startListening, opened};
+  return {
+    store,
+    listen: listeners.startListening,
+    opened,
+    persist: () => persistor.flush(),
+  };
 }

@@ -73,6 +73,21 @@ describe('with no push service', () => {
     expect([...device.planned.keys()]).toEqual([added.id]);
   });
 
+  test('what a background fetch read is stored though no timer runs', async () => {
+    const {device} = await team.startPhone();
+    await pass(1000);
+    team.api.setReachable(false);
+    team.api.setReachable(true);
+    const post = await team.addHandPost();
+    await device.wake();
+
+    team.api.setReachable(false);
+    const {runtime} = await team.startPhone({stored: device.stored});
+    const {posts, media} = runtime.store.getState();
+    expect(posts.byId).toHaveProperty(post.id);
+    expect(Object.keys(media.byId)).toEqual(post.mediaIds);
+  });
+
   test("the next day's media is fetched ahead, and no more", async () => {
     const soon = await team.addHandPost();
     await team.addHandPost({scheduledAt: fromNow(2 * DAY_MS)});
@@ -203,6 +218,7 @@ test('the toggle and sign-out each stop everything on this device', async () => 
 
   await signOut(runtime);
   await pass();
+  expect(runtime.platform.handOff.forgetFetched).toHaveBeenCalledTimes(1);
   expect(counts()).toEqual([0, 0]);
 });
 

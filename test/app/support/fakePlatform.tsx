@@ -76,6 +76,7 @@ export function createFakePlatform(stored = new Map<string, string>()) {
         return subscribeTo(connectionListeners)(listener);
       },
     },
+    otherTabs: null,
     lifecycle: {onForeground: subscribeTo(foregroundListeners)},
     background: {onWake: task => wakeTasks.push(task)},
     clock: {uses24Hours: () => true},
@@ -106,6 +107,7 @@ export function createFakePlatform(stored = new Map<string, string>()) {
     },
     handOff: {
       fetchAhead: jest.fn(async () => {}),
+      forgetFetched: jest.fn(async () => {}),
       save: jest.fn(async request => {
         for (const {id, type} of unsavedSlides(request)) {
           request.onSaved({id, type, uri: `ph://${id}`});

@@ -57,6 +57,7 @@ async function share(
 
 export const handOff: HandOff = {
   fetchAhead: cache.fetchAhead,
+  forgetFetched: cache.forgetFetched,
 
   async save(request) {
     const slides = await Promise.all(

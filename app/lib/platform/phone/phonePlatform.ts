@@ -12,7 +12,7 @@ import {openNetworkApp} from './networkApps';
 import {networkSignIn} from './networkSignIn';
 import {createNotifications} from './notifications';
 import {picker} from './picker';
-import {fetchAhead} from './slideShelf';
+import {fetchAhead, forgetFetched} from './slideShelf';
 import {VideoPlayer} from './VideoPlayer';
 import {DateInput, TimeInput} from './WallInputs';
 
@@ -20,6 +20,7 @@ export function createPhonePlatform(apiUrl: string): Platform {
   return {
     name: System.OS === 'ios' ? 'ios' : 'android',
     storage: AsyncStorage,
+    otherTabs: null,
     connection: createConnection(apiUrl),
     lifecycle,
     background,
@@ -31,7 +32,12 @@ export function createPhonePlatform(apiUrl: string): Platform {
     files,
     imaging,
     networkSignIn,
-    handOff: {fetchAhead, save: saveToGallery, open: openNetworkApp},
+    handOff: {
+      fetchAhead,
+      forgetFetched,
+      save: saveToGallery,
+      open: openNetworkApp,
+    },
     notifications: createNotifications(AsyncStorage),
     openSettings: () => Linking.openSettings(),
     DropZone: null,

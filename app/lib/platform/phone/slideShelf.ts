@@ -42,7 +42,7 @@ const cache = createSlideCache({
   remove: key => removeIfThere(`${FOLDER}/${key}`),
 });
 
-export const {fetchAhead} = cache;
+export const {fetchAhead, forgetFetched} = cache;
 
 /** The path of a copy with a real name, by which other apps tell its type. */
 export async function copySlide(

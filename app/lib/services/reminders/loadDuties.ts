@@ -75,6 +75,7 @@ export async function fetchMediaAhead(
   );
   const slides = lists.flat();
   await Promise.allSettled([
+    basics.persist(),
     basics.platform.handOff.fetchAhead(slides),
     ...slides.map(({thumbUrl}) => Image.prefetch(thumbUrl)),
   ]);
