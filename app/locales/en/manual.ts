@@ -1,5 +1,6 @@
 export const manual = {
-  title: 'Post to @{{handle}}',
+  // A team often has one handle on both networks.
+  title: {photo: 'Post to @{{handle}}', shorttext: 'Post to @{{handle}} on X'},
   untitled: 'Post by hand',
   someone: 'A former member',
   you: 'you',
@@ -74,7 +75,9 @@ export const manual = {
     open: {
       title: 'Open network app',
       photo: 'In Instagram as @{{handle}}, pick the media and paste',
-      shorttext: 'In X as @{{handle}}, with the text filled in',
+      shorttext: 'In X as @{{handle}}, text filled in',
+      shorttextWithMedia: 'In X as @{{handle}}, add the saved photos',
+      afterSaving: 'Once the media is saved',
       done: 'Opened {{network}}',
       missing:
         '{{network}} is not installed on this phone. Install it, sign in as @{{handle}} and tap again.',

@@ -128,6 +128,26 @@ describe('the three steps', () => {
     expect(save).toHaveBeenCalledTimes(2);
   });
 
+  test('a save under way is neither repeated nor cut short, even from a reopened screen', async () => {
+    const {platform} = await team.openByTap({
+      postId: (await team.addDuePost()).id,
+    });
+    const {save, open} = jest.mocked(platform.handOff);
+    let finish!: (outcome: 'saved') => void;
+    save.mockReturnValueOnce(new Promise(resolve => (finish = resolve)));
+    await press('Save media to phone');
+    await happen(() => fireEvent.press(screen.getByLabelText('Close')));
+    await press('1 post is waiting for you');
+    await press('Save media to phone');
+    await press('Open network app');
+    expect(save).toHaveBeenCalledTimes(1);
+    expect(open).not.toHaveBeenCalled();
+
+    await happen(() => finish('saved'));
+    await press('Open network app');
+    expect(open).toHaveBeenCalled();
+  });
+
   test('denied photo access gets the explainer, and a missing app a clear message', async () => {
     const {platform} = await team.openByTap({
       postId: (await team.addDuePost()).id,
@@ -169,6 +189,35 @@ describe('the three steps', () => {
     });
   });
 
+  test('a post that a teammate moves during the trip can still be marked as posted', async () => {
+    const post = await team.addDuePost();
+    const {device} = await team.openByTap({postId: post.id});
+    await press('Open network app');
+    await happen(() =>
+      team.changePost(post, {
+        status: 'scheduled',
+        scheduledAt: fromNow(DAY_MS),
+      }),
+    );
+    await happen(device.comeBack);
+    await press('Mark as posted');
+    expect(team.read(post).status).toBe('published');
+  });
+
+  test('Open network app warns of a slow answer, and heeds it when it comes', async () => {
+    const post = await team.addDuePost();
+    const {platform} = await team.openByTap({postId: post.id});
+    goDeaf();
+    team.changePost(post, {claimedBy: randomUUID()});
+    team.api.failNext('claimPost', {delayMs: 6000});
+    await press('Open network app');
+    await pass(5000);
+    sees('This post could not be checked');
+    await pass(2000);
+    await press('Open anyway');
+    expect(platform.handOff.open).not.toHaveBeenCalled();
+  });
+
   test('Open network app reads the post afresh first', async () => {
     const post = await team.addDuePost();
     const {platform} = await team.openByTap({postId: post.id});
@@ -184,6 +233,25 @@ describe('the three steps', () => {
     sees('Take over');
     expect(platform.handOff.open).not.toHaveBeenCalled();
   });
+});
+
+test('a screen that was left open does not swallow its reminder', async () => {
+  const post = await team.addHandPost();
+  const {device} = await team.openByTap({postId: post.id});
+  sees('Not due yet');
+  jest.setSystemTime(Date.now() + HOUR_MS);
+  await happen(() => team.notify(post));
+  expect([...device.shown.keys()]).toEqual([post.id]);
+});
+
+test('with notifications denied the app tells, until the post is opened', async () => {
+  const post = await team.addHandPost();
+  const {device} = await team.openApp();
+  device.access = {permission: 'denied', exactAlarms: true};
+  await happen(() => team.notify(post));
+  sees('Time to post to @harbor.daily');
+  await press('1 post is waiting for you');
+  expect(screen.queryByText('Time to post to @harbor.daily')).toBeNull();
 });
 
 test("with no signal, the phone's own reminder leads all the way to Mark as posted", async () => {

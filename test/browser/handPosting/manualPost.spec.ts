@@ -67,6 +67,9 @@ test('with no approver, any member works through what waits', async ({
   await button(page, '2 posts are waiting for you').click();
   await page.getByText('Owner is posting it').click();
   await button(page, 'Take over').click();
+  // The second tap must not land on Next post, which takes this button's place.
+  await button(page, 'Mark as posted').dblclick({delay: 30});
+  await button(page, 'Undo').click();
   await button(page, 'Skip').click();
   await expect(page.getByText(/Skipped by you/)).toBeVisible();
   await expectAccessible(page);

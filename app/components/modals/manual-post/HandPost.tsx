@@ -1,15 +1,18 @@
 import {faNoteSticky} from '@fortawesome/free-solid-svg-icons/faNoteSticky';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
-import {isToPost, mayHandPost, reminderFor} from '@ninefold/core';
-import {useEffect, useEffectEvent, type ReactElement} from 'react';
+import {editLock, isToPost, mayHandPost, reminderFor} from '@ninefold/core';
+import {useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {useRuntime} from '../../../lib/services/useRuntime';
 import {StatusPill, useNow} from '../../shared';
 import {Banner, Button, ModalFrame} from '../../ui';
+import {DoubleTapShield} from '../../ui/overlays/DoubleTapShield';
 import {CaptionCard} from './CaptionCard';
 import {DoneFooter} from './DoneFooter';
 import {OutcomeCard} from './OutcomeCard';
 import {SlideStrip} from './SlideStrip';
+import {ReturnQuestion} from './steps/ReturnQuestion';
 import {Steps} from './steps/Steps';
 import {TakeOverFooter} from './TakeOverFooter';
 import {ToPostFooter} from './ToPostFooter';
@@ -41,16 +44,22 @@ export function HandPost({
   const isMine = isWaiting && mayHandPost(account, member);
   const slides = usePostSlides(post, isMine);
 
-  const remindedAt =
-    isWaiting && !snoozeEnd && (post.snoozedUntil ?? post.scheduledAt);
-  const dismiss = useEffectEvent((at: string) =>
-    reminders.dismiss(reminderFor(post, account, at)),
-  );
-  useEffect(() => {
-    if (remindedAt) {
-      dismiss(remindedAt);
+  // Only on opening: when a later reminder comes, nobody may be looking at the screen.
+  const dismiss = useEffectEvent(() => {
+    const at = post.snoozedUntil ?? post.scheduledAt;
+    if (at && isWaiting && !snoozeEnd) {
+      reminders.dismiss(reminderFor(post, account, at));
     }
-  }, [remindedAt]);
+  });
+  useEffect(() => dismiss(), []);
+
+  // What became of the post, and Undo, are at the top.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (!isWaiting) {
+      scrollRef.current?.scrollTo({y: 0});
+    }
+  }, [isWaiting]);
 
   function footer(): ReactElement {
     if (!isMine) {
@@ -65,7 +74,7 @@ export function HandPost({
 
   return (
     <ModalFrame
-      title={t('manual.title', {handle: account.handle})}
+      title={t(`manual.title.${account.network}`, {handle: account.handle})}
       subtitle={due}
       onClose={onClose}
       actions={
@@ -77,7 +86,14 @@ export function HandPost({
           {isWaiting && <ToPostNotices scene={scene} />}
         </>
       }
-      footer={footer()}>
+      scrollRef={scrollRef}
+      footer={
+        <>
+          {footer()}
+          {/* Mark as posted takes the place of Take over, and Done takes its place. */}
+          <DoubleTapShield key={`${isMine} ${rival}`} />
+        </>
+      }>
       {!isWaiting && <OutcomeCard scene={scene} act={act} onEdit={onEdit} />}
       <SlideStrip post={post} slides={slides} />
       <CaptionCard caption={post.caption} />
@@ -89,9 +105,7 @@ export function HandPost({
           message={post.note}
         />
       )}
-      {isMine && (
-        <Steps scene={scene} slides={slides} act={act} disabled={!!rival} />
-      )}
+      {isMine && <Steps scene={scene} slides={slides} disabled={!!rival} />}
       {isWaiting && (
         <Button
           variant="link"
@@ -100,6 +114,7 @@ export function HandPost({
           onPress={onEdit}
         />
       )}
+      {!editLock(post) && <ReturnQuestion scene={scene} act={act} />}
     </ModalFrame>
   );
 }

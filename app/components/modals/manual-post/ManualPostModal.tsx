@@ -20,7 +20,7 @@ export function ManualPostModal({
   const {t} = useTranslation();
   const {postId} = route.params;
   const {store, sync} = useRuntime();
-  const {post, error} = usePost(postId);
+  const {post, error, reload} = usePost(postId);
   const account = useAppSelector(
     state => post && selectAccount(state, post.accountId),
   );
@@ -58,6 +58,12 @@ export function ManualPostModal({
     );
   }
 
+  function retry(): void {
+    reload();
+    // Its account may be missing too.
+    void sync.run();
+  }
+
   const isGone = isDeleted || error?.status === 404;
   return (
     <ModalFrame title={t('manual.untitled')} onClose={navigation.goBack}>
@@ -71,7 +77,7 @@ export function ManualPostModal({
         />
       )}
       {!isGone && error && (
-        <ErrorState message={error.message} onRetry={sync.run} />
+        <ErrorState message={error.message} onRetry={retry} />
       )}
       {!isGone && !error && <LoadingState />}
     </ModalFrame>

@@ -67,10 +67,11 @@ export function SlideStrip({
         const slide = slides?.[index];
         const position = index + 1;
         const label = t('manual.slides.slide', {position, total});
+        const thumbUrl = index === 0 ? post.thumbUrl : slide?.thumbUrl;
         return (
           <Thumbnail
             key={`${position} ${slide?.id}`}
-            uri={index === 0 ? post.thumbUrl : slide?.thumbUrl}
+            uri={slide?.type === 'video' ? null : thumbUrl}
             style={[styles.slide, {height, width: height * ratio}]}>
             {slide?.type === 'photo' && (
               <Image

@@ -1,16 +1,16 @@
-import {pathFor} from '@ninefold/core';
+import {notificationIdOf, pathFor} from '@ninefold/core';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRuntime} from '../../../lib/services/useRuntime';
 import {selectDuties} from '../../../lib/store/duties';
 import {openLink} from '../../navigation/navigationRef';
-import {useToast} from '../../ui';
+import {useOverlayControls, type ToastContent} from '../../ui/overlays/context';
 
 /** Opens what a tapped notification is about, and shows in the app what the system will not. */
 export function useAlerts(): void {
   const {t} = useTranslation();
   const {store, platform, reminders} = useRuntime();
-  const toast = useToast();
+  const {setToast} = useOverlayControls();
 
   useEffect(() => {
     // A phone often closes this app while Instagram is open; the question must still be asked.
@@ -26,19 +26,22 @@ export function useAlerts(): void {
     return platform.notifications.onTap(data => openLink(pathFor(data)));
   }, [store, platform]);
 
-  useEffect(
-    () =>
-      reminders.onUnshown(message =>
-        toast({
-          message: message.title,
-          action: message.workspaceId
-            ? {
-                label: t('manual.alert.open'),
-                onPress: () => openLink(pathFor(message)),
-              }
-            : undefined,
-        }),
-      ),
-    [reminders, toast, t],
-  );
+  useEffect(() => {
+    let last: {id: string; toast: ToastContent} | undefined;
+    return reminders.onUnshown(message => {
+      const id = notificationIdOf(message);
+      if (message.kind === 'clear') {
+        const stale = last?.id === id && last.toast;
+        setToast(showing => (showing === stale ? null : showing));
+        return;
+      }
+      const open = {
+        label: t('manual.alert.open'),
+        onPress: () => openLink(pathFor(message)),
+      };
+      const action = message.workspaceId ? open : undefined;
+      last = {id, toast: {message: message.title, action}};
+      setToast(last.toast);
+    });
+  }, [reminders, setToast, t]);
 }

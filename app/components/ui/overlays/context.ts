@@ -1,4 +1,9 @@
-import {createContext, useContext} from 'react';
+import {
+  createContext,
+  useContext,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
 import type {Action} from '../Button';
 
 export interface Question {
@@ -16,7 +21,7 @@ export interface ToastContent {
 
 export interface OverlayControls {
   confirm: (question: Question) => Promise<boolean>;
-  setToast: (toast: ToastContent | null) => void;
+  setToast: Dispatch<SetStateAction<ToastContent | null>>;
   /** Returns the function that removes the host again. */
   addHost: (host: number) => () => void;
 }

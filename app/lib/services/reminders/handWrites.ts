@@ -25,10 +25,10 @@ export async function sendHandAction<Name extends QueuedAction>(
 ): Promise<void> {
   const {id: postId, scheduledAt} = scene.post;
   const input = {
-    ...values,
     postId,
     doneAt: fromNow(),
     seenDueAt: scheduledAt ?? undefined,
+    ...values,
   };
   const outcome = await runtime.outbox.send<QueuedAction>({
     name,

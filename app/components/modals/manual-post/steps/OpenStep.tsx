@@ -17,6 +17,7 @@ export function OpenStep({
   slides,
   place,
   progress: {saved = [], trip},
+  isSaving,
   onProgress,
 }: StepProps): ReactElement {
   const {t} = useTranslation('translation', {keyPrefix: 'manual.steps.open'});
@@ -49,7 +50,8 @@ export function OpenStep({
       return;
     }
     // Stored first: Android stops this app's timers as soon as the other one opens.
-    onProgress({trip: 'away'});
+    onProgress({trip: 'away', seenDueAt: post.scheduledAt ?? undefined});
+    await runtime.persist();
     const outcome = await runtime.platform.handOff
       .open({network, caption: post.caption, slides: slides ?? [], saved})
       .catch(() => 'failed' as const);
@@ -59,12 +61,23 @@ export function OpenStep({
     }
   });
 
+  function hint(): string {
+    if (isSaving) {
+      return t('afterSaving');
+    }
+    const withMedia = network === 'photo' ? 'photo' : 'shorttextWithMedia';
+    const toDo = post.mediaIds.length > 0 ? withMedia : 'shorttext';
+    return t(place.isDone ? 'done' : toDo, names);
+  }
+
   return (
     <StepRow
       {...place}
+      // Leaving would stop the saving, and the first slide is saved last.
+      disabled={place.disabled || isSaving}
       icon={faArrowUpRightFromSquare}
       title={t('title')}
-      hint={t(place.isDone ? 'done' : network, names)}
+      hint={hint()}
       isBusy={open.isBusy}
       problem={problem}
       onPress={open.run}

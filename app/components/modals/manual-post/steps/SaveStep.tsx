@@ -7,6 +7,7 @@ import type {SavedSlide} from '../../../../lib/platform/handOff';
 import {loadSlides} from '../../../../lib/services/reminders/loadDuties';
 import {useAction} from '../../../../lib/services/useAction';
 import {useRuntime} from '../../../../lib/services/useRuntime';
+import {savingBegan, savingEnded} from '../../../../lib/store/reminders';
 import {
   ModalFrame,
   PermissionExplainer,
@@ -22,6 +23,7 @@ export function SaveStep({
   slides,
   place,
   progress: {saved = []},
+  isSaving,
   onProgress,
   onBegin,
 }: StepProps): ReactElement {
@@ -32,7 +34,7 @@ export function SaveStep({
   const [isDenied, setDenied] = useState(false);
   const count = post.mediaIds.length;
 
-  const save = useAction(async (alreadySaved: SavedSlide[]) => {
+  async function saveRest(alreadySaved: SavedSlide[]): Promise<void> {
     let soFar = alreadySaved;
     onBegin();
     onProgress({saved: soFar});
@@ -46,9 +48,19 @@ export function SaveStep({
       },
     });
     setDenied(outcome === 'denied');
+  }
+
+  const save = useAction((alreadySaved: SavedSlide[]) => {
+    runtime.store.dispatch(savingBegan(post.id));
+    return saveRest(alreadySaved).finally(() =>
+      runtime.store.dispatch(savingEnded(post.id)),
+    );
   });
 
   async function onPress(): Promise<void> {
+    if (isSaving) {
+      return;
+    }
     if (!place.isDone) {
       await save.run(saved);
     } else if (await confirm(t('again', {returnObjects: true}))) {
@@ -60,7 +72,7 @@ export function SaveStep({
     if (place.isDone) {
       return count === 0 ? t('empty') : t('done', {count});
     }
-    if (save.isBusy || saved.length > 0) {
+    if (isSaving || saved.length > 0) {
       return t('progress', {saved: saved.length, count});
     }
     return t(system === 'web' ? 'browserHint' : 'hint', {count});
@@ -73,10 +85,10 @@ export function SaveStep({
       icon={faDownload}
       title={t('title')}
       hint={hint()}
-      isBusy={save.isBusy}
+      isBusy={isSaving}
       problem={save.error && t('failed')}
       onPress={onPress}>
-      {save.isBusy && count > 1 && (
+      {isSaving && count > 1 && (
         <ProgressBar label={t('title')} progress={saved.length / count} />
       )}
       {isDenied && (

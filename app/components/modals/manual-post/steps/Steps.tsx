@@ -7,31 +7,24 @@ import {useAppSelector} from '../../../../lib/store/hooks';
 import {progressMade} from '../../../../lib/store/reminders';
 import {space} from '../../../../styles/theme';
 import type {Scene} from '../scene';
-import type {Act} from '../useHandActions';
 import {CopyStep} from './CopyStep';
 import {OpenStep} from './OpenStep';
-import {ReturnQuestion} from './ReturnQuestion';
 import {SaveStep} from './SaveStep';
 import type {Progress, StepProps} from './stepProps';
 
 interface StepsProps {
   scene: Scene;
   slides: MediaItem[] | null;
-  act: Act;
   disabled: boolean;
 }
 
-export function Steps({
-  scene,
-  slides,
-  act,
-  disabled,
-}: StepsProps): ReactElement {
+export function Steps({scene, slides, disabled}: StepsProps): ReactElement {
   const runtime = useRuntime();
-  const {post, account, member} = scene;
+  const {post, member} = scene;
   const basis = [post.scheduledAt, ...post.mediaIds].join(' ');
   const stored = useAppSelector(state => state.reminders.progress[post.id]);
   const progress: Progress = stored?.basis === basis ? stored : {};
+  const isSaving = useAppSelector(state => post.id in state.reminders.saving);
   const {copiedCaption = '', saved = [], trip} = progress;
 
   function onProgress(made: Progress): void {
@@ -54,6 +47,7 @@ export function Steps({
     ...scene,
     slides,
     progress,
+    isSaving,
     onProgress,
     onBegin,
     place: {
@@ -69,12 +63,6 @@ export function Steps({
       <CopyStep {...step(0)} />
       <SaveStep {...step(1)} />
       <OpenStep {...step(2)} />
-      <ReturnQuestion
-        handle={account.handle}
-        isAway={trip === 'away'}
-        onAnswered={() => onProgress({trip: 'back'})}
-        onPosted={link => act('markPosted', {link})}
-      />
     </View>
   );
 }

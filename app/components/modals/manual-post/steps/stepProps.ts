@@ -9,6 +9,7 @@ export interface StepProps extends Scene {
   slides: MediaItem[] | null;
   place: StepPlace;
   progress: Progress;
+  isSaving: boolean;
   onProgress: (made: Progress) => void;
   /** Lets the team see who is on it. */
   onBegin: () => void;
