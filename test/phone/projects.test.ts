@@ -71,6 +71,14 @@ describe('the iOS project', () => {
     );
   });
 
+  test('a reminder keeps its instant when the phone changes timezone', () => {
+    expect(
+      read(
+        'node_modules/@notifee/react-native/ios/NotifeeCore/NotifeeCoreUtil.m',
+      ),
+    ).toContain('NSCalendarUnitSecond | NSCalendarUnitTimeZone;');
+  });
+
   test("the resizer's pod is patched", () => {
     expect(
       read(

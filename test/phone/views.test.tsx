@@ -146,6 +146,7 @@ describe.each(systems)('on %s', system => {
     expect(nativeView('Video').props).toMatchObject({
       paused: false,
       muted: true,
+      disableFocus: true,
     });
   });
 });

@@ -21,6 +21,8 @@ export function VideoPlayer({
       accessibilityLabel={label}
       paused={!autoPlay}
       muted={autoPlay}
+      // Or Android stops the person's music for a video that makes no sound.
+      disableFocus={autoPlay}
       repeat={autoPlay}
       controls
       resizeMode="contain"
