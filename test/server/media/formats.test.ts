@@ -229,6 +229,13 @@ describe('a refused file is named with its cause, and leaves nothing behind', ()
   const cut = (file: Buffer) => file.subarray(0, file.length * 0.9);
   const renamed = (file: Buffer, from: RegExp, to: string) =>
     Buffer.from(file.toString('latin1').replace(from, to), 'latin1');
+  // Like an iPhone's, whose first tiles still decode when the rest is missing.
+  async function heicLackingTiles() {
+    const heic = await readHeic();
+    const length = heic.indexOf('mdat') - 4;
+    heic.writeUInt32BE(heic.length * 2, length);
+    return heic;
+  }
   async function hugeJpeg() {
     const jpeg = await marked().jpeg().toBuffer();
     const sides = jpeg.indexOf('ffc0', 0, 'hex') + 5;
@@ -246,6 +253,7 @@ describe('a refused file is named with its cause, and leaves nothing behind', ()
     ['wave.gif', 400, 'is not a kind of file', () => marked().gif().toBuffer()],
     ['cut.jpg', 400, 'is cut off', () => drawPhoto().then(cut)],
     ['cut.heic', 400, 'is cut off', () => readHeic().then(cut)],
+    ['tiles.heic', 400, 'is cut off', heicLackingTiles],
     [
       'cut.mp4',
       400,

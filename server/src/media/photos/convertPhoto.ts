@@ -2,7 +2,8 @@ import {writeFile} from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {fileLimits, scaleSize, type PixelSize} from '@ninefold/core';
-import {UnusableFile} from '../unusableFile';
+import {isCutOff} from '../isCutOff';
+import {damagedFile, UnusableFile} from '../unusableFile';
 import type {Measures, Workbench} from '../workbench';
 import {heicAsJpeg} from './heic';
 import {makeThumbnail, MAX_MEGAPIXELS, openPhoto} from './thumbnail';
@@ -53,6 +54,9 @@ export async function convertPhoto(paths: Workbench): Promise<Measures> {
       code: 'tooManyPixels',
       cause: `has over ${MAX_MEGAPIXELS} megapixels. Export it at a smaller size`,
     });
+  }
+  if (header.format === 'heif' && (await isCutOff(paths.file))) {
+    throw new UnusableFile(damagedFile);
   }
   const source =
     header.compression === 'hevc'

@@ -15,10 +15,10 @@ import {
 } from 'mediabunny';
 import pLimit from 'p-limit';
 import {fileLimits, MEGABYTE} from '@ninefold/core';
+import {isCutOff} from '../isCutOff';
 import {damagedFile, UnusableFile} from '../unusableFile';
 import type {Measures, Workbench} from '../workbench';
 import {refusedCodec} from './codecNames';
-import {isCutOff} from './isCutOff';
 import {measureVideo} from './measureVideo';
 import {posterThumbnail} from './poster';
 

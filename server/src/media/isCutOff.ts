@@ -5,7 +5,10 @@ const LONG_HEADER = 16;
 // Past this, a file of tiny boxes would only waste time. Real ones have a few for each second.
 const MAX_BOXES = 20_000;
 
-/** Whether an MP4 or MOV ends inside its index or its media. The reader takes that for a shorter clip. */
+/**
+ * Whether an MP4, MOV, HEIC or AVIF ends inside its index or its media.
+ * Their readers take that for a shorter clip, or paint the missing tiles green.
+ */
 export async function isCutOff(path: string): Promise<boolean> {
   const file = await open(path);
   try {
