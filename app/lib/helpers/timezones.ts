@@ -27,13 +27,20 @@ function wordsOf(text: string): string[] {
     .split(/[\s/_,.()-]+/);
 }
 
-/** The zones in which each typed word begins a word of the city, country or continent. */
+/**
+ * The zones in which each typed word begins a word of the city, country or continent.
+ * Whole words come first, so that India stands above the Indian Ocean.
+ */
 export function searchZones(query: string): Zone[] {
-  const typed = wordsOf(query);
-  return ids.map(describeZone).filter(({id, region}) => {
+  const typed = wordsOf(query).filter(Boolean);
+  const found = ids.map(describeZone).filter(({id, region}) => {
     const words = wordsOf(`${id} ${region}`);
     return typed.every(start => words.some(word => word.startsWith(start)));
   });
+  const named = found.filter(({city, region}) =>
+    typed.every(word => wordsOf(`${city} ${region}`).includes(word)),
+  );
+  return [...new Set([...named, ...found])];
 }
 
 const engineName = (timeZone?: string): string =>

@@ -13,9 +13,19 @@ const MAX_NAME_LENGTH = 60;
 
 const badEmail = 'Enter a valid e-mail address';
 
+/** Mail apps copy an address as `Name <address>;` or as a link, often with invisible marks. */
+function bareAddress(pasted: string): string {
+  return pasted
+    .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
+    .trim()
+    .replace(/[,;.]$/, '')
+    .replace(/^[^<@]*<([^<>]*)>$/, '$1')
+    .replace(/^mailto:/i, '');
+}
+
 export const emailInput = z
   .string()
-  .trim()
+  .overwrite(bareAddress)
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, badEmail)
   .pipe(z.email(badEmail));
@@ -32,7 +42,7 @@ export const newPasswordInput = textInput(MAX_PASSWORD_LENGTH).min(
 
 export const codeInput = z
   .string()
-  .overwrite(code => code.replace(/[\s-]/g, '').toUpperCase())
+  .overwrite(code => code.replace(/[^a-z\d]/gi, '').toUpperCase())
   .length(
     CODE_LENGTH,
     `Enter the ${CODE_LENGTH}-character code from the e-mail`,

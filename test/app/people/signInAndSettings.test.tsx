@@ -136,6 +136,8 @@ describe('timezones', () => {
     ['nepal', 'Asia/Kathmandu'],
     ['pacific time', 'America/Los_Angeles'],
     ['Europe/Kyiv', 'Europe/Kyiv'],
+    ['india ', 'Asia/Kolkata'],
+    ['pacific', 'America/Los_Angeles'],
   ])('"%s" finds %s', (query, zone) => {
     expect(
       searchZones(query)
