@@ -37,7 +37,7 @@ export const library = {
     cancel: 'Cancel {{name}}',
     refused: '{{name}} was not uploaded. {{reason}}',
     refusedForCause: '{{name}} {{cause}}.',
-    more: 'And {{count}} more.',
+    more: 'Close this to see {{count}} more.',
     fileGone: 'This device can no longer read it. Choose it again.',
     noRoom:
       'This device has no room to keep it while offline. Choose it again when you are back.',

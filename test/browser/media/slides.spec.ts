@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import {drawVideo} from '../../../dev/pictures/video';
 import {centreOf, fingerOf, mouseOf} from '../../../dev/pointers';
 import {expect, expectAccessible, test} from '../support/fixtures';
 import {button, library, photoFile, posts, upload} from './support';
@@ -107,4 +108,21 @@ test('the crop frame moves by finger, mouse and keyboard, and one tap crops ever
     .raw()
     .toBuffer();
   expect([pixels.at(0), pixels.at(-1)]).toEqual([255, 0]);
+});
+
+test('a 2.968 s clip is refused in the editor, not rounded up to 3', async ({
+  page,
+  team,
+  open,
+}) => {
+  await team.addBusiness();
+  const clip = await team.owner.upload({
+    workspaceId: team.workspaceId,
+    name: 'pour.mp4',
+    file: await drawVideo({seconds: 2.968}),
+  });
+  await open(`editor?mediaIds=${clip.id}&day=2099-03-03&time=10:00`);
+  await button(page, 'Schedule').click();
+  await expect(page.getByText('lasts 2.96 s')).toBeInViewport();
+  expect(await posts(team)).toEqual([]);
 });
