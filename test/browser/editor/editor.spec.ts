@@ -96,6 +96,30 @@ test('acceptance 10: Past time', async ({page, team, open}) => {
   expect(await savedPosts(team)).toEqual([]);
 });
 
+test("a double tap on the picker's Done does not reach Schedule", async ({
+  page,
+  team,
+  open,
+}) => {
+  await team.addBusiness();
+  const photo = await team.addPhoto();
+  await page.clock.install();
+  await open('editor');
+  await chooseTime(page, team, 60);
+  await button(page, 'Add media').click();
+  await page.getByTestId(`media-${photo.id}`).click();
+  await button(page, 'Done').hover();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await button(page, 'Done').dblclick({delay: 50});
+  await page.clock.resume();
+  await page.getByRole('textbox', {name: 'Caption'}).fill('Not ready yet');
+  await button(page, 'Save draft').click();
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  expect(await savedPosts(team)).toMatchObject([
+    {status: 'draft', caption: 'Not ready yet', mediaIds: [photo.id]},
+  ]);
+});
+
 test("text outlasts the browser's Back and a reload, then goes out now on both networks", async ({
   page,
   stack,

@@ -1,18 +1,14 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import type {ReactElement, ReactNode, RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-  type ScrollView,
-} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radius, shadows, space} from '../../../styles/theme';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 import {FormScrollView} from '../FormScrollView';
 import {useLayout} from '../useLayout';
+import {DoubleTapShield} from './DoubleTapShield';
 
 const sideWidth = 360;
 
@@ -29,7 +25,7 @@ export interface ModalPanelProps {
   /** False gives a bare body of a fixed height, for a list or a web page. */
   scroll?: boolean;
   scrollRef?: RefObject<ScrollView | null>;
-  /** A column beside the body, on a wide screen only. */
+  /** A column beside the body on a wide screen, and under it on a phone. */
   side?: ReactNode;
   /** The dialog's width on a wide screen. */
   width?: number;
@@ -78,9 +74,10 @@ export function ModalPanel({
             icon={faXmark}
             label={t('common.close')}
             onPress={onClose}
+            style={styles.close}
           />
           <View style={styles.titles}>
-            <Text variant="heading" role="heading" numberOfLines={1}>
+            <Text variant="heading" role="heading" numberOfLines={2}>
               {title}
             </Text>
             {subtitle ? (
@@ -94,12 +91,20 @@ export function ModalPanel({
         {notices}
         {scroll ? (
           <View style={styles.columns}>
-            {hasSide && <View style={styles.side}>{side}</View>}
+            {hasSide && (
+              <ScrollView
+                tabIndex={0}
+                style={styles.side}
+                contentContainerStyle={styles.column}>
+                {side}
+              </ScrollView>
+            )}
             <FormScrollView
               ref={scrollRef}
               style={[styles.page, styles.body]}
               contentContainerStyle={styles.column}>
               {children}
+              {!wide && side}
             </FormScrollView>
           </View>
         ) : (
@@ -108,6 +113,7 @@ export function ModalPanel({
         {footer ? (
           <View style={[styles.footer, hasSide && styles.besideSide]}>
             {footer}
+            <DoubleTapShield />
           </View>
         ) : null}
       </View>
@@ -143,13 +149,14 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
+  close: {outlineOffset: -space.xs},
   titles: {flex: 1},
   besideSide: {paddingLeft: sideWidth + space.lg},
   columns: {flexGrow: 1, flexShrink: 1, flexDirection: 'row'},
   side: {
     width: sideWidth,
-    overflow: 'hidden',
-    padding: space.lg,
+    flexGrow: 0,
+    flexShrink: 0,
     borderRightWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.well,
