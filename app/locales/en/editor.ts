@@ -12,6 +12,7 @@ export const editor = {
     label: 'Accounts',
     single: 'Account',
     missing: 'Choose at least one account',
+    notLoaded: 'The accounts have not loaded yet. You can start writing.',
     none: 'Connect an account before you save a post.',
     noneForMember:
       'Ask the Owner to connect an account before you save a post.',
@@ -71,7 +72,8 @@ export const editor = {
     changedUnder: 'Saving puts your {{fields}} in place of theirs.',
     overwrote: 'Your save put your {{fields}} in place of theirs.',
     useTheirs: 'Use theirs',
-    locked: 'It can no longer be edited. What you typed is still here.',
+    tookTheirs: 'You now see their {{fields}}',
+    locked: 'It has gone out or is on its way. What you typed is still here.',
     deleted: 'It has been deleted. What you typed is still here.',
     keepAsDraft: 'Save as a new draft',
     restored: 'Your unsaved changes are back.',
@@ -115,7 +117,6 @@ export const editor = {
     draft: 'Draft saved',
     scheduled: 'Scheduled for {{day}} at {{time}}',
     saved: 'Changes saved',
-
     queued: 'Saved on this device. Waiting for connection',
     queuedChange:
       'Waiting for connection. The post is still scheduled as it was',

@@ -2,10 +2,14 @@ import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {selectAccounts, selectIsOwner} from '../../../lib/store/directory';
+import {
+  selectAccounts,
+  selectHasLoadedAccounts,
+  selectIsOwner,
+} from '../../../lib/store/directory';
 import {useAppSelector} from '../../../lib/store/hooks';
 import {AccountChips} from '../../shared';
-import {Banner, Section} from '../../ui';
+import {Banner, Section, Text} from '../../ui';
 
 interface AccountsFieldProps {
   accountIds: string[];
@@ -24,6 +28,7 @@ export function AccountsField({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const accounts = useAppSelector(selectAccounts);
+  const hasLoaded = useAppSelector(selectHasLoadedAccounts);
   const isOwner = useAppSelector(selectIsOwner);
   const toggled = (id: string): string[] =>
     accountIds.includes(id)
@@ -34,7 +39,7 @@ export function AccountsField({
     <Section
       label={t(multiple ? 'editor.accounts.label' : 'editor.accounts.single')}
       error={error}>
-      {accounts.length > 0 ? (
+      {accounts.length > 0 && (
         <AccountChips
           accounts={accounts}
           selectedIds={accountIds}
@@ -42,7 +47,11 @@ export function AccountsField({
           wrap
           onPress={id => onChange(multiple ? toggled(id) : [id])}
         />
-      ) : (
+      )}
+      {!hasLoaded && (
+        <Text color="quiet">{t('editor.accounts.notLoaded')}</Text>
+      )}
+      {hasLoaded && accounts.length === 0 && (
         <Banner
           icon={faLink}
           message={t(

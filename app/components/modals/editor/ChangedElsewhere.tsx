@@ -3,7 +3,7 @@ import {differingFields, type EditableField, type Post} from '@ninefold/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWorkspace} from '../../../lib/store/hooks';
-import {Banner} from '../../ui';
+import {Banner, useToast} from '../../ui';
 import {formFieldOf, formOf, only} from './form';
 import type {FormState} from './usePostForm';
 import type {Saving} from './useSaving';
@@ -14,6 +14,7 @@ export type TooLate = 'deleted' | 'locked';
 interface ChangedElsewhereProps {
   post: Post;
   tooLate?: TooLate;
+  isLoading: boolean;
   state: FormState;
   saving: Saving;
 }
@@ -21,15 +22,18 @@ interface ChangedElsewhereProps {
 export function ChangedElsewhere({
   post,
   tooLate,
+  isLoading,
   state,
   saving,
 }: ChangedElsewhereProps): ReactElement | null {
   const {t} = useTranslation();
   const {timezone} = useWorkspace();
+  const toast = useToast();
   const [seen, setSeen] = useState<Post | null>(post);
-  // What happens to the post during a save is this person's own doing.
-  if (saving.busyWith ? seen : !seen) {
-    setSeen(saving.busyWith ? null : post);
+  // Neither this person's own save nor the cache catching up on opening is news.
+  const expectsChange = saving.busyWith || (isLoading && !state.isDirty);
+  if (expectsChange ? seen : !seen) {
+    setSeen(expectsChange ? null : post);
   }
   if (!seen) {
     return null;
@@ -54,17 +58,24 @@ export function ChangedElsewhere({
     return <Banner {...look} message={saving.error.message} />;
   }
   if (contested.length > 0) {
-    const theirs = only(
-      formOf(post, timezone),
-      contested.map(field => formFieldOf[field]),
-    );
+    const fields = contested.map(field => formFieldOf[field]);
+    const takeTheirs = (): void => {
+      state.change(only(formOf(post, timezone), fields));
+      toast({
+        message: t('editor.notice.tookTheirs', named(contested)),
+        action: {
+          label: t('common.undo'),
+          onPress: () => state.change(only(state.edits, fields)),
+        },
+      });
+    };
     return (
       <Banner
         {...look}
         message={t('editor.notice.changedUnder', named(contested))}
         action={{
           label: t('editor.notice.useTheirs'),
-          onPress: () => state.change(theirs),
+          onPress: takeTheirs,
         }}
       />
     );

@@ -35,7 +35,10 @@ export function EditorFields({
   const about = (part: Part): Finding[] =>
     findings.filter(finding => finding.part === part);
   const errorIn = (part: Part): string | undefined =>
-    about(part).find(({stops}) => stops.length > 0)?.message;
+    about(part)
+      .filter(({stops}) => stops.length > 0)
+      .map(({message}) => message)
+      .join('\n') || undefined;
 
   return (
     <>

@@ -55,6 +55,7 @@ function Editor(params: EditorParams): ReactElement {
       <PostEditor
         post={post}
         tooLate={post && !live ? 'deleted' : lateness}
+        isLoading={isLoading}
         state={state}
         onConflict={reload}
       />

@@ -1,44 +1,32 @@
 import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import {faCloudArrowUp} from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import type {ApiError} from '@ninefold/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../../lib/store/hooks';
 import type {ShownPost} from '../../../lib/store/shownPosts';
 import {OfflineStrip} from '../../shared';
 import {Banner} from '../../ui';
-import {ChangedElsewhere, type TooLate} from './ChangedElsewhere';
 import type {FormState} from './usePostForm';
-import type {Saving} from './useSaving';
 
 interface EditorNoticesProps {
   post?: ShownPost;
-  tooLate?: TooLate;
   state: FormState;
-  saving: Saving;
+  error: ApiError | null;
 }
 
 export function EditorNotices({
   post,
-  tooLate,
   state,
-  saving,
+  error,
 }: EditorNoticesProps): ReactElement {
   const {t} = useTranslation();
   const isScheduledOnServer = useAppSelector(
     ({posts}) => post && posts.byId[post.id]?.status === 'scheduled',
   );
-  const {error} = saving;
   return (
     <>
-      {post && (
-        <ChangedElsewhere
-          post={post}
-          tooLate={tooLate}
-          state={state}
-          saving={saving}
-        />
-      )}
       {error && !(post && error.status === 409) && (
         <Banner
           flush

@@ -6,7 +6,7 @@ import {useAppSelector} from '../../../lib/store/hooks';
 import type {ShownPost} from '../../../lib/store/shownPosts';
 import {Button, ModalFrame, type ButtonProps} from '../../ui';
 import {PostOutcome} from '../outcome/PostOutcome';
-import type {TooLate} from './ChangedElsewhere';
+import {ChangedElsewhere, type TooLate} from './ChangedElsewhere';
 import {DeleteButton} from './DeleteButton';
 import {EditorFields} from './EditorFields';
 import {EditorNotices} from './EditorNotices';
@@ -19,6 +19,8 @@ import {useSaving} from './useSaving';
 interface PostEditorProps {
   post?: ShownPost;
   tooLate?: TooLate;
+  /** The post is the cached one, and the server's is on its way. */
+  isLoading: boolean;
   state: FormState;
   onConflict: () => void;
 }
@@ -26,6 +28,7 @@ interface PostEditorProps {
 export function PostEditor({
   post,
   tooLate,
+  isLoading,
   state,
   onConflict,
 }: PostEditorProps): ReactElement {
@@ -54,6 +57,8 @@ export function PostEditor({
     Boolean(edited?.errorMessage) ||
     edited?.status === 'notified' ||
     edited?.status === 'skipped';
+  // What is typed during a save would not be part of it.
+  const fields = saving.busyWith ? {...state, change: () => {}} : state;
 
   return (
     <ModalFrame
@@ -81,12 +86,18 @@ export function PostEditor({
         )
       }
       notices={
-        <EditorNotices
-          post={post}
-          tooLate={tooLate}
-          state={state}
-          saving={saving}
-        />
+        <>
+          {post && (
+            <ChangedElsewhere
+              post={post}
+              tooLate={tooLate}
+              isLoading={isLoading}
+              state={state}
+              saving={saving}
+            />
+          )}
+          <EditorNotices post={post} state={state} error={saving.error} />
+        </>
       }
       footer={
         tooLate ? (
@@ -114,7 +125,7 @@ export function PostEditor({
         )
       }>
       {outcomeLeads && outcome}
-      <EditorFields postId={edited?.id} state={state} review={review} />
+      <EditorFields postId={edited?.id} state={fields} review={review} />
       {!outcomeLeads && outcome}
     </ModalFrame>
   );

@@ -2,20 +2,22 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../ui';
+import type {FormState} from './usePostForm';
 
 /** Asks before unsaved edits are lost, however the editor is left. Returns the way out after a save. */
 export function useLeaveGuard(
-  hasUnsaved: boolean,
-  discard: () => void,
+  {isDirty, discard}: FormState,
+  isSaving: boolean,
 ): () => void {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isSaved = useRef(false);
 
-  usePreventRemove(hasUnsaved, async ({data}) => {
+  usePreventRemove(isDirty, async ({data}) => {
     const mayLeave =
       isSaved.current ||
+      isSaving ||
       (await confirm({
         title: t('editor.leave.title'),
         message: t('editor.leave.message'),

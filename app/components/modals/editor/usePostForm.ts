@@ -1,11 +1,13 @@
 import type {Post} from '@ninefold/core';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useRuntime} from '../../../lib/services/useRuntime';
 import {selectAccounts} from '../../../lib/store/directory';
 import {useAppSelector, useWorkspace} from '../../../lib/store/hooks';
 import {
   editsChanged,
   editsDropped,
+  editsHandedBack,
+  editsHandedOver,
   selectEdits,
 } from '../../../lib/store/unsaved';
 import type {EditorParams} from '../../../types/navigation';
@@ -21,6 +23,8 @@ export interface FormState {
   isRestored: boolean;
   change: (values: PostEdits) => void;
   discard: () => void;
+  /** Leaves it to the outbox to keep the edits, unless the save is refused. */
+  handOver: <Saved>(save: Promise<Saved>) => Promise<Saved>;
 }
 
 /** The person's edits lie over the live post, so the fields they left alone follow changes made elsewhere. */
@@ -32,6 +36,13 @@ export function usePostForm(params: EditorParams, post?: Post): FormState {
   const kept = useAppSelector(state => selectEdits(state, id));
   const [openedAt] = useState(Date.now);
   const [wasRestored, setRestored] = useState(kept !== undefined);
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
 
   const base = post
     ? formOf(post, workspace.timezone)
@@ -40,8 +51,11 @@ export function usePostForm(params: EditorParams, post?: Post): FormState {
   const edited = differences(base, form);
 
   function discard(): void {
-    store.dispatch(editsDropped(id));
-    setRestored(false);
+    // A slow save may end after its editor has closed, when the edits are a later visit's.
+    if (isOpen.current) {
+      store.dispatch(editsDropped(id));
+      setRestored(false);
+    }
   }
 
   function change(values: PostEdits): void {
@@ -57,6 +71,18 @@ export function usePostForm(params: EditorParams, post?: Post): FormState {
     }
   }
 
+  function handOver<Saved>(save: Promise<Saved>): Promise<Saved> {
+    store.dispatch(editsHandedOver(id));
+    save.catch(() => {
+      store.dispatch(editsHandedBack(id));
+      // Closing the editor during the save dropped them.
+      if (kept && !selectEdits(store.getState(), id)) {
+        store.dispatch(editsChanged({id, edits: kept}));
+      }
+    });
+    return save;
+  }
+
   const isDirty = edited.length > 0;
   return {
     form,
@@ -65,5 +91,6 @@ export function usePostForm(params: EditorParams, post?: Post): FormState {
     isRestored: wasRestored && isDirty,
     change,
     discard,
+    handOver,
   };
 }

@@ -30,10 +30,11 @@ export interface Saving {
 
 /** Save draft, Schedule and Post now. Without a post, they make one for each account. */
 export function useSaving(
-  {form, edits, isDirty, discard}: FormState,
+  state: FormState,
   {targets, timezone, keepsTime}: Subject,
   post?: Post,
 ): Saving {
+  const {form, edits, isDirty, discard, handOver} = state;
   const {t} = useTranslation();
   const runtime = useRuntime();
   const navigation = useNavigation();
@@ -57,20 +58,22 @@ export function useSaving(
       throw error;
     }
   });
-  const leave = useLeaveGuard(isDirty && !action.isBusy, discard);
+  const leave = useLeaveGuard(state, action.isBusy);
 
   function write(
     values: PostEdits,
     status?: PostChanges['status'],
   ): Promise<Saved> {
     const changes = {...toFields(values, timezone), status};
-    return post
-      ? saveChanges(runtime, post, changes)
-      : saveNew(
-          runtime,
-          targets.map(({account}) => account.id),
-          changes,
-        );
+    return handOver(
+      post
+        ? saveChanges(runtime, post, changes)
+        : saveNew(
+            runtime,
+            targets.map(({account}) => account.id),
+            changes,
+          ),
+    );
   }
 
   function successMessage(intent: Intent): string {
