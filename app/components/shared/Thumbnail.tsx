@@ -57,15 +57,20 @@ const leastSizeForMark = 40;
 interface PostThumbnailProps {
   post: Pick<Post, 'thumbUrl' | 'format'>;
   size: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function PostThumbnail({post, size}: PostThumbnailProps): ReactElement {
+export function PostThumbnail({
+  post,
+  size,
+  style,
+}: PostThumbnailProps): ReactElement {
   const mark = size >= leastSizeForMark && formatIcons[post.format];
   return (
     <Thumbnail
       uri={post.thumbUrl}
       icon={post.format === 'text' ? faAlignLeft : faImage}
-      style={{width: size, height: size}}>
+      style={[{width: size, height: size}, style]}>
       {mark && (
         <View style={styles.mark}>
           <Icon icon={mark} size={9} color="inverse" />

@@ -1,64 +1,18 @@
 import {fromNow, MINUTE_MS} from '@ninefold/core';
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  within,
-} from '@testing-library/react-native';
-import {App} from '../../../app/App';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {openLink} from '../../../app/components/navigation/navigationRef';
 import {signedIn, workspaceChosen} from '../../../app/lib/store/session';
-import {createFakeTeam} from '../support/fakeTeam';
-
-type Team = Awaited<ReturnType<typeof createFakeTeam>>;
-let team: Team;
-
-beforeEach(async () => {
-  jest.useFakeTimers({now: new Date('2027-01-13T10:00:00Z')});
-  team = await createFakeTeam();
-});
-
-const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
-
-async function start(
-  link?: string,
-  options?: Parameters<Team['startDevice']>[0],
-) {
-  const device = await team.startDevice(options);
-  render(<App runtime={device.runtime} />);
-  await pass();
-  if (link) {
-    act(() => openLink(link));
-    await pass();
-  }
-  return device;
-}
-
-/** The last match is the one in front. */
-async function press(name: string | RegExp) {
-  const matches = [
-    ...screen.queryAllByLabelText(name),
-    ...screen.queryAllByText(name),
-  ];
-  fireEvent.press(matches.at(-1) ?? screen.getByText(name));
-  await pass();
-}
-
-const type = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
-const expectShown = (text: string | RegExp) =>
-  expect(screen.getByText(text)).toBeOnTheScreen();
-const expectValue = (label: string, value: string) =>
-  expect(screen.getByLabelText(label)).toHaveDisplayValue(value);
-const saved = () => team.api.data.posts;
-const addPersonal = () =>
-  team.call('addAccount', {
-    workspaceId: team.workspaceId,
-    network: 'photo',
-    kind: 'personal',
-    handle: 'harbor.daily',
-  });
+import {
+  addPersonal,
+  expectShown,
+  expectValue,
+  pass,
+  press,
+  saved,
+  start,
+  team,
+  type,
+} from './support';
 
 describe('Calendar', () => {
   test('filters by account, and follows a post live', async () => {
@@ -92,8 +46,19 @@ describe('Calendar', () => {
     await pass(15_000);
     expectShown(/taking too long/);
     expect(screen.queryByText('No posts scheduled')).toBeNull();
+    expect(screen.queryByText('Nothing on this day.')).toBeNull();
     await press('Try again');
     expectShown('February beans');
+  });
+
+  test("a day in a phone's week shows its slots, then opens the editor", async () => {
+    await start();
+    await press('Week');
+    await press('Friday 15 January, no posts');
+    expectShown('Friday 15 January');
+    expect(screen.queryByLabelText('Caption')).toBeNull();
+    await press('Friday 15 January, no posts');
+    expectValue('Date', '2027-01-15');
   });
 });
 
@@ -172,8 +137,24 @@ describe('Post editor', () => {
     });
     expectShown('Saving puts your caption in place of theirs.');
     expectValue('Time', '15:00');
+    await press('Use theirs');
+    expectValue('Caption', 'Theirs');
+    await press('Undo');
     await press('Schedule');
     expect(saved()).toMatchObject([{caption: 'Mine', scheduledAt}]);
+  });
+
+  test('a post that changed before it was opened shows no banner', async () => {
+    const post = await team.addPost();
+    await start();
+    Object.assign(saved()[0]!, {caption: 'Newer', version: post.version + 1});
+    team.api.failNext('getPost', {delayMs: 500});
+    act(() => openLink(`editor?postId=${post.id}`));
+    await pass();
+    expectValue('Caption', post.caption);
+    await pass(500);
+    expectValue('Caption', 'Newer');
+    expect(screen.queryByText('This post was changed elsewhere')).toBeNull();
   });
 
   test('says so when a save overwrote a change that it had not heard of', async () => {
@@ -213,10 +194,26 @@ describe('Post editor', () => {
     expect(screen.getByRole('button', {busy: true})).toHaveTextContent(
       'Save draft',
     );
+    type('Caption', 'Patience, and more');
+    expectValue('Caption', 'Patience');
     await pass(15_000);
     expectShown(/taking too long.*will be tried again/);
     await pass(10_000);
     expect(saved()).toMatchObject([{caption: 'Patience'}]);
+  });
+
+  test('a slow save that ends after Close leaves the next post alone', async () => {
+    await start('editor');
+    type('Caption', 'First');
+    team.api.failNext('createPosts', {delayMs: 5000});
+    await press('Save draft');
+    await press('Close');
+    await press('Create post');
+    expectValue('Caption', '');
+    type('Caption', 'Second');
+    await pass(5000);
+    expect(saved()).toMatchObject([{caption: 'First'}]);
+    expectValue('Caption', 'Second');
   });
 
   test('a queued Delete says that the post is still scheduled', async () => {

@@ -46,6 +46,7 @@ export function CalendarScreen({
     view,
     chosenDay,
     now,
+    hasLoaded: !isLoading && !error,
     entriesOn: day => byDay.get(day) ?? [],
     show: (day, nextView = view) => {
       navigation.setParams({day});
@@ -108,7 +109,7 @@ export function CalendarScreen({
 
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
-  spinner: {pointerEvents: 'none'},
+  spinner: {pointerEvents: 'none', opacity: 0.8, backgroundColor: colors.card},
   feed: {
     width: '29%',
     minWidth: 320,

@@ -12,7 +12,7 @@ import {TimeSlots} from './TimeSlots';
 /** The chosen day, under a phone's month or week. */
 export function DayAgenda(): ReactElement {
   const {t} = useTranslation();
-  const {view, chosenDay, now, entriesOn, create} = usePlan();
+  const {view, chosenDay, now, hasLoaded, entriesOn, create} = usePlan();
   const entries = entriesOn(chosenDay);
   return (
     <View>
@@ -42,7 +42,7 @@ export function DayAgenda(): ReactElement {
           {entries.map(({post}) => (
             <PostCard key={post.id} post={post} />
           ))}
-          {entries.length === 0 && (
+          {hasLoaded && entries.length === 0 && (
             <Text color="quiet">{t('calendar.nothingOnDay')}</Text>
           )}
         </View>

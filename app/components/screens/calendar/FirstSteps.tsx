@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLoad} from '../../../lib/services/useLoad';
 import {useRuntime} from '../../../lib/services/useRuntime';
-import {selectAccounts} from '../../../lib/store/directory';
+import {selectAccounts, selectIsOwner} from '../../../lib/store/directory';
 import {useAppSelector, useWorkspace} from '../../../lib/store/hooks';
 import {mediaReceived, selectMediaById} from '../../../lib/store/media';
 import {colors, radius, space, tones} from '../../../styles/theme';
@@ -34,12 +34,16 @@ export function FirstSteps(): ReactElement {
   const {wide} = useLayout();
   const {create} = usePlan();
   const hasAccount = useAppSelector(selectAccounts).length > 0;
+  const isOwner = useAppSelector(selectIsOwner);
   const hasMedia = useHasMedia();
   const steps = [
     {
       step: t('calendar.empty.connect'),
       done: hasAccount,
-      onPress: () => navigation.navigate('Tabs', {screen: 'Accounts'}),
+      onPress: () =>
+        isOwner && !hasAccount
+          ? navigation.navigate('Connect')
+          : navigation.navigate('Tabs', {screen: 'Accounts'}),
     },
     {
       step: t('calendar.empty.upload'),

@@ -10,8 +10,9 @@ import {EmptyCalendar} from './EmptyCalendar';
 import {periodTitle} from './period';
 import {PeriodControls} from './PeriodControls';
 import {PhoneDay} from './PhoneDay';
-import {usePlan} from './plan';
+import {PlanContext, usePlan, type Plan} from './plan';
 import {UndatedDrafts} from './UndatedDrafts';
+import {useAgendaScroll} from './useAgendaScroll';
 import type {CalendarPosts} from './useCalendarPosts';
 
 type PhoneCalendarProps = Pick<CalendarPosts, 'undated' | 'emptiness'>;
@@ -21,12 +22,21 @@ export function PhoneCalendar({
   emptiness,
 }: PhoneCalendarProps): ReactElement {
   const {t} = useTranslation();
-  const {view, chosenDay, create} = usePlan();
+  const plan = usePlan();
+  const {view, chosenDay, create} = plan;
+  const {scrollProps, trackGrid, reveal} = useAgendaScroll();
+  const gridPlan: Plan = {
+    ...plan,
+    show: day => {
+      plan.show(day);
+      reveal();
+    },
+  };
   return (
     <>
-      <ScrollView>
+      <ScrollView {...scrollProps}>
         {emptiness === 'workspace' && <EmptyCalendar firstPost />}
-        <View style={styles.period}>
+        <View style={styles.period} onLayout={trackGrid}>
           <View style={styles.bar}>
             <Text
               variant="heading"
@@ -37,7 +47,9 @@ export function PhoneCalendar({
             </Text>
             <PeriodControls />
           </View>
-          <DayGrid cell={PhoneDay} />
+          <PlanContext value={gridPlan}>
+            <DayGrid cell={PhoneDay} />
+          </PlanContext>
         </View>
         {emptiness === 'period' && <EmptyCalendar />}
         <View style={styles.agenda}>

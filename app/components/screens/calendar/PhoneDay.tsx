@@ -26,9 +26,9 @@ export function PhoneDay({date}: DayCellProps): ReactElement | null {
     count: entries.length,
   });
   const restingInk = day < now.day ? 'quiet' : 'text';
-  // A day with posts first lists them; in a week, its time slots do the creating.
-  const opensEditor =
-    view === 'month' && day >= now.day && (chosen || entries.length === 0);
+  // The first tap lists a day's posts, or in a week its time slots.
+  const hasList = view === 'week' || entries.length > 0;
+  const opensEditor = day >= now.day && (chosen || !hasList);
 
   return (
     <Touchable

@@ -26,7 +26,7 @@ export function PostLine({post}: PostLineProps): ReactElement {
       style={[styles.line, {backgroundColor: colors[ground]}]}>
       <View style={styles.row}>
         <View>
-          <PostThumbnail post={post} size={28} />
+          <PostThumbnail post={post} size={26} />
           <View style={[styles.mark, {backgroundColor: colors[ground]}]}>
             <Icon icon={icon} size={10} color={ink} />
           </View>
@@ -56,9 +56,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
     padding: space.xs,
+    paddingRight: 0,
     borderRadius: radius.control,
   },
-  row: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 5},
   mark: {
     position: 'absolute',
     right: -3,

@@ -20,37 +20,28 @@ export function PostTile({post}: PostTileProps): ReactElement {
   const {button, account, time} = usePostButton(post);
   return (
     <Touchable {...button} style={styles.tile}>
-      <View style={styles.top}>
-        <PostThumbnail post={post} size={44} />
-        <Text variant="label" style={styles.time}>
-          {time}
-        </Text>
+      <PostThumbnail post={post} size={60} style={styles.picture} />
+      <View style={styles.words}>
+        <Text variant="label">{time}</Text>
+        {account && <AccountBadge account={account} compact />}
+        <WaitingLabel post={post} />
       </View>
-      {account && <AccountBadge account={account} compact />}
-      <View style={styles.top}>
-        <Pill {...statusLook(post)} style={styles.status} />
-      </View>
-      <WaitingLabel post={post} />
+      <Pill {...statusLook(post)} style={styles.status} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
-    gap: space.xs,
-    padding: space.xs,
-    borderRadius: radius.card,
+    overflow: 'hidden',
+    borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.xs,
-  },
-  status: {gap: 2, paddingHorizontal: space.xs},
-  time: {flexGrow: 1, flexBasis: 38},
+  picture: {width: '100%', borderRadius: 0},
+  words: {padding: space.xs},
+  // From edge to edge, so that the longest status fits the narrowest column.
+  status: {gap: 2, paddingLeft: space.xs, paddingRight: 0, borderRadius: 0},
 });

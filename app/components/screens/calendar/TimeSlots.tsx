@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     fontWeight: '400',
   },
   slot: {flex: 1, minHeight: 52, borderLeftWidth: 1},
-  wideSlot: {minHeight: 72},
+  wideSlot: {minHeight: 72, paddingHorizontal: 3},
 });

@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 120,
     alignSelf: 'stretch',
+    paddingHorizontal: 2,
     borderRightWidth: 1,
     borderBottomWidth: 1,
   },

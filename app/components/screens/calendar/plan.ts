@@ -34,6 +34,8 @@ export interface Plan {
   view: CalendarView;
   chosenDay: string;
   now: WallTime;
+  /** The server has answered, so a day with no entries really has no posts. */
+  hasLoaded: boolean;
   entriesOn: (day: string) => Entry[];
   show: (day: string, view?: CalendarView) => void;
   create: (day?: string, time?: string) => void;
