@@ -7,6 +7,11 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
 }
 
+export interface OtherTabs {
+  /** Another tab of this browser changed what is stored under the key. */
+  onStore(key: string, listener: () => void): void;
+}
+
 export interface Connection {
   /** Tells the present state soon after subscribing, then each change. */
   onChange(listener: (online: boolean) => void): Unsubscribe;

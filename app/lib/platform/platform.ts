@@ -7,6 +7,7 @@ import type {
   Dragging,
   KeyValueStorage,
   Lifecycle,
+  OtherTabs,
 } from './device';
 import type {Files, Imaging} from './files';
 import type {HandOff} from './handOff';
@@ -19,6 +20,7 @@ import type {VideoPlayerProps, WallInputProps} from './views';
 export interface Platform {
   name: 'ios' | 'android' | 'web';
   storage: KeyValueStorage;
+  otherTabs: OtherTabs | null;
   connection: Connection;
   lifecycle: Lifecycle;
   background: Background;

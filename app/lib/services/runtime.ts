@@ -1,5 +1,6 @@
 import {createAppStore} from '../store/store';
 import type {Basics, Dependencies} from './basics';
+import {followOtherTabs} from './followOtherTabs';
 import {createOutbox, type Outbox} from './outbox/outbox';
 import {createReminders, type Reminders} from './reminders/reminders';
 import {createRequest} from './request';
@@ -26,6 +27,7 @@ export function createRuntime(dependencies: Dependencies): Runtime {
   const outbox = createOutbox(basics);
   const ready = appStore.opened.then(outbox.restore);
   const sync = startSync(basics, outbox);
+  followOtherTabs(basics, sync);
   return {
     ...basics,
     outbox,

@@ -25,6 +25,8 @@ export async function signOut(basics: Basics): Promise<void> {
   const {store, platform} = basics;
   const token = selectToken(store.getState());
   store.dispatch(signedOut('chosen'));
+  // Makes room on a full device, and tells other tabs before the server does.
+  await basics.persist();
   await platform.storage.setItem(LEFT_SESSION + token, 'true');
   await endLeftSessions(basics);
 }

@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createClock} from '../clock';
 import type {Platform} from '../platform';
-import {clipboard, connection, createDragging, lifecycle} from './device';
+import {
+  clipboard,
+  connection,
+  createDragging,
+  lifecycle,
+  otherTabs,
+} from './device';
 import {DropZone} from './DropZone';
 import {files} from './files';
 import {handOff} from './handOff';
@@ -15,6 +21,7 @@ export function createBrowserPlatform(): Platform {
   return {
     name: 'web',
     storage: AsyncStorage,
+    otherTabs,
     connection,
     lifecycle,
     background: {onWake: () => {}},

@@ -1,4 +1,18 @@
-import type {Clipboard, Connection, Dragging, Lifecycle} from '../device';
+import type {
+  Clipboard,
+  Connection,
+  Dragging,
+  Lifecycle,
+  OtherTabs,
+} from '../device';
+
+export const otherTabs: OtherTabs = {
+  onStore: (key, listener) =>
+    window.addEventListener(
+      'storage',
+      event => event.key === key && listener(),
+    ),
+};
 
 // netinfo's browser version ignores these two events in Chromium.
 export const connection: Connection = {
