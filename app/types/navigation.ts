@@ -23,10 +23,16 @@ export interface EditorParams {
   mediaIds?: string[];
 }
 
+export interface SignInParams {
+  email?: string;
+  /** The code of the invite to accept afterwards, so that a reload keeps it. */
+  invite?: string;
+}
+
 export type RootParams = {
-  SignIn: {email?: string} | undefined;
-  SignUp: {email?: string} | undefined;
-  ResetPassword: {email?: string} | undefined;
+  SignIn: SignInParams | undefined;
+  SignUp: SignInParams | undefined;
+  ResetPassword: SignInParams | undefined;
   AcceptInvite: {code?: string} | undefined;
   WorkspacePicker: undefined;
   CreateWorkspace: undefined;

@@ -3,7 +3,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
-import type {RootParams} from '../../types/navigation';
+import type {RootParams, SignInParams} from '../../types/navigation';
 import {openLink} from './navigationRef';
 import {stageRoutes, type Stage} from './stages';
 
@@ -54,6 +54,12 @@ export function resolveLink(path: string, stage: Stage): LinkState | undefined {
     : undefined;
 }
 
+/** A sign-in or sign-up that began at an invite lies over it. */
+function inviteUnder({routes}: LinkState): LinkState['routes'] {
+  const {invite}: SignInParams = routes[0]?.params ?? {};
+  return invite ? [{name: 'AcceptInvite', params: {code: invite}}] : [];
+}
+
 export function createLinking(stage: Stage): LinkingOptions<RootParams> {
   const [home] = stageRoutes[stage];
   return {
@@ -62,9 +68,10 @@ export function createLinking(stage: Stage): LinkingOptions<RootParams> {
     getStateFromPath: path => {
       const state = resolveLink(path, stage);
       if (state) {
-        return state.routes[0]?.name === home
-          ? state
-          : {routes: [{name: home}, ...state.routes]};
+        const routes = [...inviteUnder(state), ...state.routes];
+        return {
+          routes: routes[0]?.name === home ? routes : [{name: home}, ...routes],
+        };
       }
       if (resolveLink(path, 'inWorkspace')) {
         openLink(path);

@@ -5,12 +5,10 @@ import {navigationRef} from './navigationRef';
 import {stageRoutes, type RouteName, type Stage} from './stages';
 import {setWaitingLink, useWaitingLink} from './waitingLink';
 
-/** An invite outlasts signing in; the other two may open another workspace themselves. */
-function outlasts(name: string, from: Stage, to: Stage): boolean {
-  const kept: RouteName[] = ['ManualPost', 'Connected'];
-  if (from === 'signedOut' || to !== 'inWorkspace') {
-    kept.push('AcceptInvite');
-  }
+/** These lead to a workspace of their own, and close themselves. */
+const kept: RouteName[] = ['AcceptInvite', 'ManualPost', 'Connected'];
+
+function outlasts(name: string, to: Stage): boolean {
   return kept.some(route => route === name && stageRoutes[to].includes(route));
 }
 
@@ -39,7 +37,7 @@ export function useSettledStack(
     navigationRef.reset({
       routes: [
         open.find(({name}) => name === home) ?? {name: home},
-        ...open.filter(({name}) => outlasts(name, before.stage, stage)),
+        ...open.filter(({name}) => outlasts(name, stage)),
       ],
     });
   }, [ready, stage, workspaceId]);

@@ -11,8 +11,15 @@ import {
 } from '../../lib/store/notices';
 import {Banner, useToast, type Action} from '../ui';
 
+interface SyncNoticesProps {
+  /** Where no post can be opened, but kept text can still be copied. */
+  outsideWorkspace?: boolean;
+}
+
 /** What became of writes that were sent after the person had moved on, one at a time. */
-export function SyncNotices(): ReactElement | null {
+export function SyncNotices({
+  outsideWorkspace,
+}: SyncNoticesProps): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -30,7 +37,7 @@ export function SyncNotices(): ReactElement | null {
             .then(() => toast({message: t('sync.copied')})),
       };
     }
-    return postId
+    return postId && !outsideWorkspace
       ? {
           label: t('sync.openPost'),
           onPress: () => navigation.navigate('Editor', {postId}),
@@ -40,7 +47,7 @@ export function SyncNotices(): ReactElement | null {
 
   return notice ? (
     <Banner
-      flush
+      flush={!outsideWorkspace}
       tone="warning"
       icon={faTriangleExclamation}
       message={notice.message}

@@ -21,6 +21,8 @@ export const welcome = {
   signIn: {
     title: 'Sign in',
     message: 'Plan the feed, and post on time.',
+    expired:
+      'Your session has ended. Sign in again to carry on: anything unsent is still on this device.',
     forgot: 'Forgot your password?',
     isNew: 'New to Ninefold?',
   },

@@ -42,7 +42,7 @@ test('acceptance 9: Invite', async ({page, stack, team, open, otherDevice}) => {
   await expect(page.getByRole('group', {name: email})).toHaveCount(0);
 });
 
-test('an invite opened while signed out carries on through sign-up to the shared Calendar', async ({
+test('an invite opened while signed out carries on through sign-up and a reload to the shared Calendar', async ({
   page,
   stack,
   team,
@@ -54,6 +54,8 @@ test('an invite opened while signed out carries on through sign-up to the shared
   await expect(page.getByText('Harbor Coffee')).toBeVisible();
 
   await button(page, 'Sign up to join').click();
+  await page.waitForURL(/sign-up/);
+  await page.reload();
   await expect(field(page, 'E-mail')).toHaveValue(email);
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Sign up').click();
@@ -76,6 +78,27 @@ test('an invite opened under another address carries on through signing in again
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Sign in').click();
   await expect(page.getByText('No posts scheduled')).toBeVisible();
+});
+
+test('an invite link stays open while a signed-in device loads its workspaces', async ({
+  page,
+  stack,
+  team,
+}) => {
+  const guest = await signUp(stack, 'Guest');
+  const {email} = guest.user;
+  const own = await guest.call('createWorkspace', {
+    name: 'Tide Bakery',
+    timezone: 'Asia/Tokyo',
+  });
+  await team.owner.call('sendInvite', {workspaceId: team.workspaceId, email});
+  await signInPage(page, stack.url, guest, own.id);
+  await page.goto(`invite?code=${await mailedCode(stack, email)}`);
+  await expect(page.getByText('Tide Bakery')).toBeAttached();
+  await button(page, 'Join workspace').click();
+  await expect(page.getByText('No posts scheduled')).toBeVisible();
+  await expect(page.getByText('Harbor Coffee')).toBeVisible();
+  await expect(page).toHaveURL(/calendar/);
 });
 
 test('the Owner resends and revokes an invite, and its link then says so', async ({

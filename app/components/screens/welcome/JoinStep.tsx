@@ -30,11 +30,18 @@ export function JoinStep({
   const enter = useEnterWorkspace();
   // The code works once, so a second try after a lost reply must count as the first.
   const [idempotencyKey] = useState(() => uuid());
-  const join = useAction(async () =>
-    enter(await request('acceptInvite', {code}, idempotencyKey)),
-  );
+  const join = useAction(async () => {
+    const workspace = await request('acceptInvite', {code}, idempotencyKey);
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+    enter(workspace);
+  });
 
-  const [hasAgreed, setAgreed] = useState(false);
+  // After a reload this starts under the form that the person had chosen.
+  const [hasAgreed, setAgreed] = useState(
+    () => !user && !navigation.isFocused(),
+  );
   const isInvited = user?.email === email;
   const carryOn = useEffectEvent(() => join.run());
   useEffect(() => {
@@ -45,7 +52,7 @@ export function JoinStep({
 
   function joinAfter(screen: 'SignUp' | 'SignIn'): void {
     setAgreed(true);
-    navigation.navigate(screen, {email});
+    navigation.navigate(screen, {email, invite: code});
   }
 
   return (

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAppDispatch} from '../../../lib/store/hooks';
-import {signedIn} from '../../../lib/store/session';
+import {useAppDispatch, useAppSelector} from '../../../lib/store/hooks';
+import {selectExpiredEmail, signedIn} from '../../../lib/store/session';
 import type {RootScreenProps} from '../../../types/navigation';
 import {EmailField, PasswordField, SubmitButton, useForm} from '../../forms';
-import {Button} from '../../ui';
-import {carriedEmail} from './carriedEmail';
+import {Banner, Button} from '../../ui';
+import {carriedAlong} from './carriedAlong';
 import {OtherWay} from './OtherWay';
 import {WelcomeFrame} from './WelcomeFrame';
 
@@ -15,13 +15,14 @@ export function SignInScreen({
 }: RootScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const expiredEmail = useAppSelector(selectExpiredEmail);
   const form = useForm('signIn', {
-    fields: {email: route.params?.email ?? '', password: ''},
+    fields: {email: route.params?.email ?? expiredEmail ?? '', password: ''},
     onDone: session => dispatch(signedIn(session)),
   });
   return (
     <WelcomeFrame
-      illustrated
+      illustrated={expiredEmail === null}
       title={t('welcome.signIn.title')}
       message={t('welcome.signIn.message')}
       footer={
@@ -30,7 +31,10 @@ export function SignInScreen({
             prompt={t('welcome.signIn.isNew')}
             label={t('welcome.signUp.title')}
             onPress={() =>
-              navigation.navigate('SignUp', carriedEmail(form.values))
+              navigation.navigate(
+                'SignUp',
+                carriedAlong(form.values, route.params),
+              )
             }
           />
           <Button
@@ -42,6 +46,9 @@ export function SignInScreen({
           />
         </>
       }>
+      {expiredEmail !== null && (
+        <Banner tone="warning" message={t('welcome.signIn.expired')} />
+      )}
       <EmailField {...form.field('email')} />
       <PasswordField {...form.field('password')} />
       <SubmitButton form={form} label={t('welcome.signIn.title')} />
@@ -49,7 +56,10 @@ export function SignInScreen({
         variant="link"
         label={t('welcome.signIn.forgot')}
         onPress={() =>
-          navigation.navigate('ResetPassword', carriedEmail(form.values))
+          navigation.navigate(
+            'ResetPassword',
+            carriedAlong(form.values, route.params),
+          )
         }
       />
     </WelcomeFrame>

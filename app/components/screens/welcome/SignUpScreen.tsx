@@ -6,7 +6,7 @@ import {signedIn} from '../../../lib/store/session';
 import type {RootScreenProps} from '../../../types/navigation';
 import {EmailField, PasswordField, SubmitButton, useForm} from '../../forms';
 import {Field} from '../../ui';
-import {carriedEmail} from './carriedEmail';
+import {carriedAlong} from './carriedAlong';
 import {OtherWay} from './OtherWay';
 import {WelcomeFrame} from './WelcomeFrame';
 
@@ -33,7 +33,10 @@ export function SignUpScreen({
           prompt={t('welcome.signUp.isKnown')}
           label={t('welcome.signIn.title')}
           onPress={() =>
-            navigation.replace('SignIn', carriedEmail(form.values))
+            navigation.replace(
+              'SignIn',
+              carriedAlong(form.values, route.params),
+            )
           }
         />
       }>

@@ -5,6 +5,7 @@ import {selectWorkspace, selectWorkspaces} from '../../../lib/store/directory';
 import {useAppSelector} from '../../../lib/store/hooks';
 import {selectUser} from '../../../lib/store/session';
 import type {RootState} from '../../../lib/store/store';
+import {SyncNotices} from '../../shared/SyncNotices';
 import {Banner, Button} from '../../ui';
 import {DeleteMeDialog} from '../settings/dialogs/DeleteMeDialog';
 import {useSignOut} from '../settings/useSignOut';
@@ -54,7 +55,10 @@ export function WorkspaceFrame({
         </>
       }>
       {hasLostWorkspace && (
-        <Banner tone="warning" message={t('welcome.lostWorkspace')} />
+        <>
+          <Banner tone="warning" message={t('welcome.lostWorkspace')} />
+          <SyncNotices outsideWorkspace />
+        </>
       )}
       {children}
       <Button
