@@ -122,16 +122,20 @@ export function createOutbox(basics: Basics): Outbox {
     };
     unstored.add(entry.id);
     store.dispatch(entriesAdded([entry]));
-    try {
-      await storeEntry(platform.storage, entry);
-      return new Promise(resolve => senders.set(entry.id, resolve));
-    } catch {
+    const [stored] = await Promise.allSettled([
+      storeEntry(platform.storage, entry),
+    ]);
+    unstored.delete(entry.id);
+    const outcome = await new Promise<Outcome>(resolve => {
+      senders.set(entry.id, resolve);
+      void flush();
+    });
+    // A full device can still send a write, but cannot promise to keep one.
+    if (outcome.state === 'queued' && stored.status === 'rejected') {
       store.dispatch(entryLeft({id: entry.id}));
       return {state: 'refused', error: localError('storageFull')};
-    } finally {
-      unstored.delete(entry.id);
-      void flush();
     }
+    return outcome;
   }
 
   async function readStored(): Promise<void> {

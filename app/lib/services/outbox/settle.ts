@@ -45,7 +45,8 @@ export async function settleRefused(
     store.dispatch(noticeAdded(notice));
     if (replacement) {
       store.dispatch(entriesAdded([replacement]));
-      await storeEntry(platform.storage, replacement);
+      // It is sent next, so a full device must not stop the queue here.
+      await Promise.allSettled([storeEntry(platform.storage, replacement)]);
     }
   }
   store.dispatch(entryLeft({id: entry.id}));
