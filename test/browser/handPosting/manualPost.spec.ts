@@ -1,7 +1,12 @@
 import {drawVideo} from '../../../dev/pictures/video';
 import {PASSWORD} from '../../support/team';
 import {expect, expectAccessible, test} from '../support/fixtures';
-import {addApprovedAccount, button, makeDue} from './support';
+import {
+  addApprovedAccount,
+  button,
+  makeDue,
+  tapAgainOnceReplaced,
+} from './support';
 
 test("the e-mail's link opens the post after sign-in, with its video playing", async ({
   page,
@@ -68,7 +73,7 @@ test('with no approver, any member works through what waits', async ({
   await page.getByText('Owner is posting it').click();
   await button(page, 'Take over').click();
   // The second tap must not land on Next post, which takes this button's place.
-  await button(page, 'Mark as posted').dblclick({delay: 30});
+  await tapAgainOnceReplaced(button(page, 'Mark as posted'));
   await button(page, 'Undo').click();
   await button(page, 'Skip').click();
   await expect(page.getByText(/Skipped by you/)).toBeVisible();
