@@ -77,7 +77,10 @@ export const accountHandlers: FakeHandlers = {
     const {handle} = input;
     if (
       call.data.accounts.some(
-        each => each.workspaceId === workspaceId && each.externalId === handle,
+        each =>
+          each.workspaceId === workspaceId &&
+          each.network === 'photo' &&
+          each.handle === handle,
       )
     ) {
       throw new ApiError(

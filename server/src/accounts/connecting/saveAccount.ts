@@ -13,6 +13,7 @@ import type {Settings} from '../../settings';
 import {announceAccounts} from '../announceAccounts';
 import {copyProfile} from '../copyProfile';
 import {tokenColumns} from '../tokens/tokenColumns';
+import {upgradePersonal} from './byHandle';
 
 interface Connector {
   settings: Settings;
@@ -67,6 +68,7 @@ export async function saveAccount(
     grantorId: grant.grantorId,
     handle: profile.handle,
   };
+  await upgradePersonal(tx, userId, {...profile, workspaceId, network});
   const account = theRow(
     await tx
       .insert(accounts)
