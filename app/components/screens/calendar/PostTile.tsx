@@ -20,7 +20,7 @@ export function PostTile({post}: PostTileProps): ReactElement {
   const {button, account, time} = usePostButton(post);
   return (
     <Touchable {...button} style={styles.tile}>
-      <PostThumbnail post={post} size={60} style={styles.picture} />
+      <PostThumbnail post={post} size={68} style={styles.picture} />
       <View style={styles.words}>
         <Text variant="label">{time}</Text>
         {account && <AccountBadge account={account} compact />}
