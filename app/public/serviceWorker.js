@@ -3,6 +3,8 @@
 // Data lives in the app's store, and thumbnails in the browser's own cache.
 
 const CACHE = 'ninefold-app';
+// On a weak signal the network neither answers nor fails.
+const PATIENCE_MS = 4000;
 const page = self.registration.scope;
 
 /** Stores the page only after its files, so the stored set always belongs together. */
@@ -23,9 +25,15 @@ async function keep(response) {
 }
 
 async function openPage(event) {
-  const response = await fetch(event.request).catch(() => Response.error());
+  const stored = await caches.match(page, {ignoreVary: true});
+  const response = await new Promise(resolve => {
+    fetch(event.request).then(resolve, () => resolve(Response.error()));
+    if (stored) {
+      setTimeout(() => resolve(Response.error()), PATIENCE_MS);
+    }
+  });
   if (response.type === 'error' || response.status >= 500) {
-    return (await caches.match(page, {ignoreVary: true})) ?? response;
+    return stored ?? response;
   }
   if (
     response.ok &&

@@ -11,6 +11,10 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {useRuntime} from '../../lib/services/useRuntime';
+import {selectSyncRound} from '../../lib/store/connection';
+import {useAppSelector} from '../../lib/store/hooks';
+import type {RootState} from '../../lib/store/store';
 import {colors, radius} from '../../styles/theme';
 import {Icon, type IconDefinition} from '../ui';
 
@@ -29,15 +33,20 @@ export function Thumbnail({
   style,
   children,
 }: ThumbnailProps): ReactElement {
-  const [failedUri, setFailedUri] = useState<string>();
+  const {store} = useRuntime();
+  // Each sync is a new try, so a picture that failed offline comes with the connection.
+  const selectTry = (state: RootState): string =>
+    `${selectSyncRound(state)} ${uri}`;
+  const [failedTry, setFailedTry] = useState<string>();
+  const hasFailed = useAppSelector(state => selectTry(state) === failedTry);
   return (
     <View style={[styles.frame, style]}>
-      {uri && uri !== failedUri ? (
+      {uri && !hasFailed ? (
         <Image
           aria-hidden
           source={{uri}}
           resizeMode="cover"
-          onError={() => setFailedUri(uri)}
+          onError={() => setFailedTry(selectTry(store.getState()))}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -5,6 +5,7 @@ import {
   type MediaItem,
   type Post,
 } from '@ninefold/core';
+import {Image} from 'react-native';
 import {selectWorkspace} from '../../store/directory';
 import {
   mediaNeeded,
@@ -18,6 +19,7 @@ import {loadPosts} from '../posts/loadPosts';
 const IDS_IN_A_CALL = 100;
 const UPCOMING_MS = 14 * DAY_MS;
 const MOST_KEPT_FOR_POSTS = 300;
+const PICTURES_AHEAD = 30;
 
 function hasFreshLinks({url}: MediaItem): boolean {
   return Number(/[?&]expires=(\d+)/.exec(url)?.[1]) > Date.now() + DAY_MS;
@@ -59,8 +61,8 @@ export async function loadMediaItems(
 const distanceFromNow = ({scheduledAt}: Post): number =>
   scheduledAt ? Math.abs(Date.parse(scheduledAt) - Date.now()) : UPCOMING_MS;
 
-/** Keeps the slides of the nearest open posts at hand, so that those can be edited offline. */
-export async function cacheUpcomingMedia(basics: Basics): Promise<void> {
+/** Keeps the slides of the nearest open posts and the newest items at hand, with their first thumbnails. */
+export async function cacheMediaForOffline(basics: Basics): Promise<void> {
   const {store} = basics;
   const workspaceId = selectWorkspace(store.getState())?.id;
   if (!workspaceId) {
@@ -80,4 +82,15 @@ export async function cacheUpcomingMedia(basics: Basics): Promise<void> {
   const ids = [...new Set(slideIds)].slice(0, MOST_KEPT_FOR_POSTS);
   store.dispatch(mediaNeeded(ids));
   await loadMediaItems(basics, workspaceId, ids);
+
+  const newest = await basics.request('listMedia', {
+    workspaceId,
+    limit: PICTURES_AHEAD,
+  });
+  store.dispatch(mediaReceived(newest.items));
+  const byId = selectMediaById(store.getState());
+  const nearest = ids.slice(0, PICTURES_AHEAD).flatMap(id => byId[id] ?? []);
+  void Promise.allSettled(
+    [...nearest, ...newest.items].map(({thumbUrl}) => Image.prefetch(thumbUrl)),
+  );
 }

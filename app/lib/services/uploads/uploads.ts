@@ -10,7 +10,7 @@ import {
   type Upload,
 } from '../../store/uploads';
 import type {Basics} from '../basics';
-import {cacheUpcomingMedia} from '../media/loadMedia';
+import {cacheMediaForOffline} from '../media/loadMedia';
 import type {Sync} from '../sync/sync';
 import {createCourier, type Courier} from './courier';
 import {createLanes} from './lanes';
@@ -107,7 +107,7 @@ export function createUploads(basics: Basics, sync: Sync): Uploads {
         stop(id, payload === 'chosen' ? 'cancel' : 'halt'),
       ),
   });
-  sync.after(() => cacheUpcomingMedia(basics));
+  sync.after(() => cacheMediaForOffline(basics));
 
   return {add, cancel: id => stop(id, 'cancel')};
 }
