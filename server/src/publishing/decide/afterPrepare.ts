@@ -18,6 +18,7 @@ import {
 const QUIET_FAULTS = 2;
 /** Far from the due time there is no hurry: a look comes after this share of what is left. */
 const POLL_SHARE = 1 / 20;
+const MAX_POLLS_SKIPPED = 10;
 
 /** A fault before the due time costs no attempt, and warns the team if it threatens the post. */
 function afterEarlyFault(
@@ -68,7 +69,10 @@ export function stillProcessing(
 ): Outcome {
   if (post.status === 'scheduled') {
     const leftMs = dueAt(post) - now;
-    const pauseMs = Math.max(timing.processingPollMs, leftMs * POLL_SHARE);
+    const pauseMs = Math.min(
+      Math.max(timing.processingPollMs, leftMs * POLL_SHARE),
+      timing.processingPollMs * MAX_POLLS_SKIPPED,
+    );
     return {lookAt: at(now + Math.min(pauseMs, leftMs))};
   }
   return now - Date.parse(post.preparedAt ?? at(now)) >=
