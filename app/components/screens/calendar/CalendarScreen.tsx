@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {linkedTime} from '../../../lib/helpers/linkedTime';
 import {selectAccounts} from '../../../lib/store/directory';
 import {useAppSelector} from '../../../lib/store/hooks';
-import {colors} from '../../../styles/theme';
+import {colors, radius, shadows} from '../../../styles/theme';
 import type {TabScreenProps} from '../../../types/navigation';
 import {AccountChips, useNow, useTimeFormat} from '../../shared';
 import {
@@ -91,7 +91,9 @@ export function CalendarScreen({
           <Body undated={undated} emptiness={emptiness} />
           {isLoading && byDay.size === 0 && (
             <View style={[StyleSheet.absoluteFill, styles.spinner]}>
-              <LoadingState />
+              <View style={styles.disc}>
+                <LoadingState />
+              </View>
             </View>
           )}
         </Screen>
@@ -109,7 +111,16 @@ export function CalendarScreen({
 
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
-  spinner: {pointerEvents: 'none', opacity: 0.8, backgroundColor: colors.card},
+  spinner: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  disc: {
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
   feed: {
     width: '29%',
     minWidth: 320,
