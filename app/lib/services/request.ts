@@ -39,8 +39,9 @@ export function createRequest(api: Api, {store}: AppStore): Request {
         signal: patience.signal,
       });
       setOnline(true);
-      if (!isSameSession()) {
+      if (output !== undefined && !isSameSession()) {
         // One user's late answer must not land in the next one's cache.
+        // An empty one may: deleting an account can end its session before it answers.
         throw new ApiError(401, 'signedOut', '');
       }
       return output;

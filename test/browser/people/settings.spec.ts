@@ -89,8 +89,16 @@ test('an Owner hands the workspace over and then deletes their account', async (
 
   await button(page, 'Delete my account').press('Enter');
   await field(page, 'Password').fill(PASSWORD);
+  // The live channel tells of the ended session before the answer arrives.
+  await page.route('**/*', async route => {
+    const response = await route.fetch();
+    await heading(page, 'Sign in').waitFor();
+    await route.fulfill({response});
+  });
   await button(page, 'Delete').click();
   await expect(heading(page, 'Sign in')).toBeVisible();
+  await expect(page.getByText('Your session has ended')).toBeHidden();
+  await page.unrouteAll({behavior: 'wait'});
   const {items} = await heir.call('listMembers', {
     workspaceId: team.workspaceId,
   });
