@@ -5,6 +5,10 @@ import {openLink} from '../../../app/components/navigation/navigationRef';
 import type {SignInPageProps} from '../../../app/lib/platform/networkSignIn';
 import {createFakeTeam} from '../support/fakeTeam';
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 async function press(name: string | RegExp) {
   const button = await screen.findByRole('button', {name});
   await act(async () => fireEvent.press(button));
