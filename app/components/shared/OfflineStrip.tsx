@@ -1,11 +1,12 @@
 import {faCloud} from '@fortawesome/free-solid-svg-icons/faCloud';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {selectIsOnline} from '../../lib/store/connection';
+import {selectHasNetwork, selectIsOnline} from '../../lib/store/connection';
 import {useAppSelector} from '../../lib/store/hooks';
 import {Banner} from '../ui';
 
 interface OfflineStripProps {
+  /** What it means for this screen. */
   message?: string;
 }
 
@@ -14,12 +15,15 @@ export function OfflineStrip({
 }: OfflineStripProps): ReactElement | null {
   const {t} = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
+  const hasNetwork = useAppSelector(selectHasNetwork);
   return isOnline ? null : (
     <Banner
       flush
       tone="neutral"
       icon={faCloud}
-      message={message ?? t('common.offline')}
+      message={t(hasNetwork ? 'sync.noAnswer' : 'sync.noNetwork', {
+        effect: message ?? t('common.offline'),
+      })}
     />
   );
 }

@@ -8,8 +8,14 @@ export const liveEventHeard = createAction<LiveEvent>(
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: {isOnline: true, syncRound: 0},
+  initialState: {isOnline: true, hasNetwork: true, syncRound: 0},
   reducers: {
+    /** What the device says of its own connection. */
+    networkChanged(state, {payload}: PayloadAction<boolean>) {
+      state.hasNetwork = payload;
+      state.isOnline = payload;
+    },
+    /** Whether the server answers. */
     onlineChanged(state, {payload}: PayloadAction<boolean>) {
       state.isOnline = payload;
     },
@@ -20,9 +26,12 @@ export const connectionSlice = createSlice({
   },
   selectors: {
     selectIsOnline: state => state.isOnline,
+    selectHasNetwork: state => state.hasNetwork,
     selectSyncRound: state => state.syncRound,
   },
 });
 
-export const {onlineChanged, syncStarted} = connectionSlice.actions;
-export const {selectIsOnline, selectSyncRound} = connectionSlice.selectors;
+export const {networkChanged, onlineChanged, syncStarted} =
+  connectionSlice.actions;
+export const {selectHasNetwork, selectIsOnline, selectSyncRound} =
+  connectionSlice.selectors;

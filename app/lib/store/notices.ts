@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {entryLeft} from './outbox';
 
 /** What became of a write that was sent after the person had moved on. */
 export interface Notice {
@@ -8,6 +9,10 @@ export interface Notice {
   /** Typed text that no post holds any more. */
   keptText?: string;
 }
+
+/** For a notice that goes when this outbox entry does. */
+export const noticeIdWhileWaiting = (entryId: string): string =>
+  `waiting:${entryId}`;
 
 const initialState: {items: Notice[]} = {items: []};
 
@@ -25,6 +30,15 @@ export const noticesSlice = createSlice({
       state.items = state.items.filter(({id}) => id !== payload);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(entryLeft, ({items}, {payload}) => {
+      const index = items.findIndex(
+        ({id}) => id === noticeIdWhileWaiting(payload.id),
+      );
+      if (index !== -1) {
+        items.splice(index, 1);
+      }
+    }),
   selectors: {selectNotices: state => state.items},
 });
 

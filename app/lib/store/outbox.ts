@@ -18,7 +18,7 @@ export interface OutboxEntry extends Write {
   id: string;
   userId: string;
   position: number;
-  /** It could not be sent at once. */
+  /** It could not be sent at once, or its sender did not wait. */
   isDelayed: boolean;
 }
 
@@ -49,6 +49,12 @@ export const outboxSlice = createSlice({
         entry.isDelayed = true;
       }
     },
+    /** Nobody is left to take typed text back, so a refusal must be rescued. */
+    editorClosed({entries}) {
+      for (const entry of entries.filter(({typed}) => typed)) {
+        entry.isDelayed = true;
+      }
+    },
     /** Carries the server's answer too, so that the post never flickers between the two. */
     entryLeft(state, {payload}: PayloadAction<Departure>) {
       state.entries = state.entries.filter(({id}) => id !== payload.id);
@@ -57,5 +63,6 @@ export const outboxSlice = createSlice({
   selectors: {selectOutbox: state => state.entries},
 });
 
-export const {entriesAdded, entryDelayed, entryLeft} = outboxSlice.actions;
+export const {entriesAdded, entryDelayed, editorClosed, entryLeft} =
+  outboxSlice.actions;
 export const {selectOutbox} = outboxSlice.selectors;

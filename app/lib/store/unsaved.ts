@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {EditorParams} from '../../types/navigation';
 import type {PostEdits} from '../../types/postForm';
 import {storedStateOpened} from './ownedByUser';
 import type {ById} from './records';
@@ -7,11 +8,19 @@ import type {ById} from './records';
 interface UnsavedState {
   /** By the post's id, or for a new post by the workspace's. */
   edits: ById<PostEdits>;
+  /** The slot, media or account that the editor was opened with when they were made. */
+  origins: ById<EditorParams>;
   /** Edits that the outbox has taken. Brought back after a restart, they would be saved twice. */
   handedOver: ById<true>;
 }
 
-const initialState: UnsavedState = {edits: {}, handedOver: {}};
+const initialState: UnsavedState = {edits: {}, origins: {}, handedOver: {}};
+
+function drop(state: UnsavedState, id: string): void {
+  delete state.edits[id];
+  delete state.origins[id];
+  delete state.handedOver[id];
+}
 
 export const unsavedSlice = createSlice({
   name: 'unsaved',
@@ -19,13 +28,16 @@ export const unsavedSlice = createSlice({
   reducers: {
     editsChanged(
       state,
-      {payload}: PayloadAction<{id: string; edits: PostEdits}>,
+      {
+        payload,
+      }: PayloadAction<{id: string; edits: PostEdits; origin: EditorParams}>,
     ) {
       state.edits[payload.id] = payload.edits;
+      state.origins[payload.id] = payload.origin;
       delete state.handedOver[payload.id];
     },
     editsDropped(state, {payload}: PayloadAction<string>) {
-      delete state.edits[payload];
+      drop(state, payload);
     },
     editsHandedOver(state, {payload}: PayloadAction<string>) {
       state.handedOver[payload] = true;
@@ -36,12 +48,14 @@ export const unsavedSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(storedStateOpened, state => {
-      Object.keys(state.handedOver).forEach(id => delete state.edits[id]);
-      state.handedOver = {};
+      Object.keys(state.handedOver).forEach(id => drop(state, id));
     }),
-  selectors: {selectEdits: (state, id: string) => state.edits[id]},
+  selectors: {
+    selectEdits: (state, id: string) => state.edits[id],
+    selectOrigin: (state, id: string) => state.origins[id],
+  },
 });
 
 export const {editsChanged, editsDropped, editsHandedOver, editsHandedBack} =
   unsavedSlice.actions;
-export const {selectEdits} = unsavedSlice.selectors;
+export const {selectEdits, selectOrigin} = unsavedSlice.selectors;

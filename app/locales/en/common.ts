@@ -26,7 +26,7 @@ export const common = {
     message: 'Your drafts and everything you typed in a post are safe.',
     back: 'Go back',
   },
-  offline: 'You are offline. Changes will be sent later.',
+  offline: 'Changes will be sent later.',
   sections: 'Sections',
   tabs: {
     Calendar: 'Calendar',

@@ -77,8 +77,7 @@ export const editor = {
     deleted: 'It has been deleted. What you typed is still here.',
     keepAsDraft: 'Save as a new draft',
     restored: 'Your unsaved changes are back.',
-    offline:
-      'You are offline. You can save and schedule, but Post now needs a connection.',
+    offline: 'You can save and schedule, but Post now needs a connection.',
     queuedNew:
       'This post is saved on this device. Nothing goes out until it has been sent.',
     queuedEdit:

@@ -11,7 +11,7 @@ export const library = {
   },
   type: {photo: 'Photo', video: 'Video'},
   used: 'Used',
-  offline: 'You are offline. Uploads are sent when you are back.',
+  offline: 'Uploads will be sent later.',
   empty: {
     title: 'No photos or videos yet',
     message: 'What you upload here is ready for the whole team to post.',

@@ -26,7 +26,7 @@ export const manual = {
   },
   caption: {showAll: 'Show all', showLess: 'Show less'},
   note: 'Note for the approver',
-  offline: 'You are offline, so this post may have changed.',
+  offline: 'This post may have changed.',
   claimed: {
     title: '{{name}} is posting this',
     message: 'They began {{when}}. Check with them before you take over.',

@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Settings',
-  offline: 'You are offline. Changes here need a connection.',
+  offline: 'Changes here need a connection.',
   workspace: {
     title: 'Workspace',
     ownerEdits: 'Only the Owner changes the name and the times.',

@@ -8,6 +8,7 @@ import {
   expectValue,
   pass,
   press,
+  restart,
   saved,
   start,
   team,
@@ -214,6 +215,57 @@ describe('Post editor', () => {
     await pass(5000);
     expect(saved()).toMatchObject([{caption: 'First'}]);
     expectValue('Caption', 'Second');
+  });
+
+  test('a slow save that is refused after Close keeps its text, beside the next post', async () => {
+    const {id} = team.addMedia();
+    await start(`editor?day=2027-01-20&mediaIds=${id}`);
+    type('Caption', 'First');
+    team.api.failNext('createPosts', {delayMs: 5000});
+    await press('Schedule');
+    await press('Close');
+    await press('Create post');
+    type('Caption', 'Second');
+    team.api.data.media.length = 0;
+    await pass(5000);
+    expect(saved()).toMatchObject([{caption: 'First', status: 'draft'}]);
+    expectValue('Caption', 'Second');
+    await press('Save draft');
+    expectShown(/is kept as a draft/);
+  });
+
+  test('restored changes give way to a newly tapped slot or photo, but not to a reload', async () => {
+    const [old, tapped] = [team.addMedia().id, team.addMedia().id];
+    const link = `editor?day=2027-01-20&time=09:00&mediaIds=${old}`;
+    const {runtime} = await start(link);
+    type('Caption', 'Half a thought');
+    type('Time', '18:30');
+    await restart(runtime, link);
+    expectValue('Time', '18:30');
+
+    await restart(runtime, `editor?mediaIds=${tapped}`);
+    expectValue('Time', '18:30');
+    type('Caption', 'A whole thought');
+    await restart(runtime, 'editor?day=2027-01-22&time=12:00');
+    await press('Schedule');
+    expect(saved()).toMatchObject([
+      {
+        caption: 'A whole thought',
+        mediaIds: [tapped],
+        scheduledAt: '2027-01-22T12:00:00.000Z',
+      },
+    ]);
+  });
+
+  test('a slow server is not called being offline', async () => {
+    const post = await team.addPost();
+    team.api.failNext('getPost', {delayMs: 60_000});
+    const {setOnline} = await start(`editor?postId=${post.id}`);
+    await pass(15_000);
+    expectShown(/^Ninefold is not answering. You can save/);
+    act(() => setOnline(false));
+    await pass();
+    expectShown(/^You are offline. You can save/);
   });
 
   test('a queued Delete says that the post is still scheduled', async () => {

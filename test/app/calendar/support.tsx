@@ -1,6 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../../../app/App';
 import {openLink} from '../../../app/components/navigation/navigationRef';
+import type {Runtime} from '../../../app/lib/services/runtime';
 import {createFakeTeam} from '../support/fakeTeam';
 
 type Team = Awaited<ReturnType<typeof createFakeTeam>>;
@@ -13,18 +14,28 @@ beforeEach(async () => {
 
 export const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-export async function start(
-  link?: string,
-  options?: Parameters<Team['startDevice']>[0],
-) {
-  const device = await team.startDevice(options);
-  render(<App runtime={device.runtime} />);
+async function show(runtime: Runtime, link?: string) {
+  render(<App runtime={runtime} />);
   await pass();
   if (link) {
     act(() => openLink(link));
     await pass();
   }
+}
+
+export async function start(
+  link?: string,
+  options?: Parameters<Team['startDevice']>[0],
+) {
+  const device = await team.startDevice(options);
+  await show(device.runtime, link);
   return device;
+}
+
+/** The screens start afresh, with what the store holds. */
+export async function restart(runtime: Runtime, link: string) {
+  screen.unmount();
+  await show(runtime, link);
 }
 
 /** The last match is the one in front. */

@@ -212,13 +212,29 @@ test('signing out offline clears the device, and ends the session once it can', 
   expect(api.data.userIdByToken.has(token)).toBe(false);
 });
 
-test('a write that the device cannot store is refused, not shown as saved', async () => {
-  const {runtime, platform, draft} = await goOffline();
+function fillDevice({platform}: Runtime) {
   const {setItem} = platform.storage;
   platform.storage.setItem = (key, value) =>
     key.startsWith('outbox')
       ? Promise.reject(new Error('full'))
       : setItem(key, value);
+}
+
+test('on a full device, a write whose reply is lost is not called unsaved', async () => {
+  const {api, runtime, reconnect, draft} = await goOffline();
+  await reconnect();
+  fillDevice(runtime);
+  api.failNext('createPosts', 'lostReply');
+  expect(await draft('It arrived')).toMatchObject({state: 'queued'});
+  expect(notices(runtime)[0]?.message).toMatch(/Keep Ninefold open/);
+  await runtime.outbox.flush();
+  expect(api.data.posts).toMatchObject([{}, {caption: 'It arrived'}]);
+  expect(notices(runtime)).toEqual([]);
+});
+
+test('a write that the device cannot store is refused, not shown as saved', async () => {
+  const {runtime, draft} = await goOffline();
+  fillDevice(runtime);
   expect(await draft('No room')).toMatchObject({
     state: 'refused',
     error: {code: 'storageFull'},

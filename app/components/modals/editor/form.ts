@@ -70,6 +70,21 @@ export function newForm(
   };
 }
 
+/** The fields that this opening of the editor asks for, and the one before it did not. A reload asks for none. */
+export function newlyAsked(
+  {day, time, mediaIds, accountId}: EditorParams,
+  before: EditorParams = {},
+): FormField[] {
+  const asked = {
+    when: day && (day !== before.day || time !== before.time),
+    mediaIds: mediaIds && mediaIds.join() !== before.mediaIds?.join(),
+    accountIds: accountId && accountId !== before.accountId,
+  };
+  return (['when', 'mediaIds', 'accountIds'] as const).filter(
+    field => asked[field],
+  );
+}
+
 export function formOf(
   {accountId, mediaIds, caption, scheduledAt, byHand, note}: Post,
   timezone: string,

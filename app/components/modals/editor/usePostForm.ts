@@ -3,16 +3,18 @@ import {useEffect, useRef, useState} from 'react';
 import {useRuntime} from '../../../lib/services/useRuntime';
 import {selectAccounts} from '../../../lib/store/directory';
 import {useAppSelector, useWorkspace} from '../../../lib/store/hooks';
+import {editorClosed} from '../../../lib/store/outbox';
 import {
   editsChanged,
   editsDropped,
   editsHandedBack,
   editsHandedOver,
   selectEdits,
+  selectOrigin,
 } from '../../../lib/store/unsaved';
 import type {EditorParams} from '../../../types/navigation';
 import type {PostEdits, PostForm} from '../../../types/postForm';
-import {differences, formOf, newForm, only} from './form';
+import {differences, formOf, newForm, newlyAsked, only} from './form';
 
 export interface FormState {
   form: PostForm;
@@ -23,7 +25,7 @@ export interface FormState {
   isRestored: boolean;
   change: (values: PostEdits) => void;
   discard: () => void;
-  /** Leaves it to the outbox to keep the edits, unless the save is refused. */
+  /** Leaves it to the outbox to keep the edits, unless the save is refused while the editor is open. */
   handOver: <Saved>(save: Promise<Saved>) => Promise<Saved>;
 }
 
@@ -37,17 +39,28 @@ export function usePostForm(params: EditorParams, post?: Post): FormState {
   const [openedAt] = useState(Date.now);
   const [wasRestored, setRestored] = useState(kept !== undefined);
   const isOpen = useRef(false);
+  const isSaving = useRef(false);
   useEffect(() => {
     isOpen.current = true;
     return () => {
       isOpen.current = false;
+      if (isSaving.current) {
+        store.dispatch(editorClosed());
+        store.dispatch(editsDropped(id));
+      }
     };
-  }, []);
+  }, [store, id]);
 
   const base = post
     ? formOf(post, workspace.timezone)
     : newForm(params, accounts, workspace, openedAt);
-  const form = {...base, ...kept};
+  // A slot or a photo that was just tapped wins over what an earlier visit left.
+  const formWith = (edits?: PostEdits): PostForm => ({
+    ...base,
+    ...edits,
+    ...only(base, newlyAsked(params, selectOrigin(store.getState(), id))),
+  });
+  const form = formWith(kept);
   const edited = differences(base, form);
 
   function discard(): void {
@@ -60,27 +73,34 @@ export function usePostForm(params: EditorParams, post?: Post): FormState {
 
   function change(values: PostEdits): void {
     // Read afresh: a picker or a free slot may answer after more has been typed.
-    const next = {...base, ...selectEdits(store.getState(), id), ...values};
+    const next = {...formWith(selectEdits(store.getState(), id)), ...values};
     const fields = differences(base, next);
     if (fields.length === 0) {
       discard();
     } else {
       store.dispatch(
-        editsChanged({id, edits: post ? only(next, fields) : next}),
+        editsChanged({
+          id,
+          edits: post ? only(next, fields) : next,
+          origin: params,
+        }),
       );
     }
   }
 
-  function handOver<Saved>(save: Promise<Saved>): Promise<Saved> {
+  async function handOver<Saved>(save: Promise<Saved>): Promise<Saved> {
     store.dispatch(editsHandedOver(id));
-    save.catch(() => {
-      store.dispatch(editsHandedBack(id));
-      // Closing the editor during the save dropped them.
-      if (kept && !selectEdits(store.getState(), id)) {
-        store.dispatch(editsChanged({id, edits: kept}));
+    isSaving.current = true;
+    try {
+      return await save;
+    } catch (error) {
+      if (isOpen.current) {
+        store.dispatch(editsHandedBack(id));
       }
-    });
-    return save;
+      throw error;
+    } finally {
+      isSaving.current = false;
+    }
   }
 
   const isDirty = edited.length > 0;

@@ -46,17 +46,7 @@ export function useSaving(
 
   const action = useAction(async (intent: Intent) => {
     setLastIntent(intent);
-    try {
-      await (intent === 'now' ? publish() : keep(intent));
-    } catch (error) {
-      // The editor may be closed during a slow save. The edits come back when it is opened again.
-      if (!navigation.isFocused()) {
-        toast({
-          message: t('sync.notSaved', {reason: asApiError(error).message}),
-        });
-      }
-      throw error;
-    }
+    await (intent === 'now' ? publish() : keep(intent));
   });
   const leave = useLeaveGuard(state, action.isBusy);
 
@@ -120,10 +110,10 @@ export function useSaving(
       try {
         await postNow(runtime, postId);
       } catch (error) {
-        if (post) {
+        if (post && navigation.isFocused()) {
           throw error;
         }
-        // The draft exists by now, so staying in the form would make it a second time.
+        // A new post's draft exists by now, so staying in the form would make it a second time.
         message = t('editor.done.notPosted', {
           reason: asApiError(error).message,
         });

@@ -1,7 +1,10 @@
 import {v4 as newId} from 'uuid';
 import type {ApiError, EndpointName, OutputOf} from '@ninefold/core';
+import {i18n} from '../../../locales';
 import {asApiError, isRefusal, localError} from '../../api/failures';
 import {pauseAfter} from '../../helpers/backoff';
+import {selectHasNetwork} from '../../store/connection';
+import {noticeAdded, noticeIdWhileWaiting} from '../../store/notices';
 import {
   entriesAdded,
   entryDelayed,
@@ -92,7 +95,8 @@ export function createOutbox(basics: Basics): Outbox {
         postIds.forEach(id => heldPosts.set(id, outcome));
         holdsAll = outcome.error.status === 500 ? undefined : outcome;
       }
-      await settle(entry, outcome);
+      // Read afresh: its editor may have closed in the meantime.
+      await settle(entries().find(({id}) => id === entry.id) ?? entry, outcome);
     }
     failedPasses = entries().some(({isDelayed}) => isDelayed)
       ? failedPasses + 1
@@ -126,14 +130,24 @@ export function createOutbox(basics: Basics): Outbox {
       storeEntry(platform.storage, entry),
     ]);
     unstored.delete(entry.id);
+    const mayArrive = selectHasNetwork(store.getState());
     const outcome = await new Promise<Outcome>(resolve => {
       senders.set(entry.id, resolve);
       void flush();
     });
     // A full device can still send a write, but cannot promise to keep one.
     if (outcome.state === 'queued' && stored.status === 'rejected') {
-      store.dispatch(entryLeft({id: entry.id}));
-      return {state: 'refused', error: localError('storageFull')};
+      if (!mayArrive) {
+        store.dispatch(entryLeft({id: entry.id}));
+        return {state: 'refused', error: localError('storageFull')};
+      }
+      // Only the reply may be lost, and saving again would then make a second post.
+      store.dispatch(
+        noticeAdded({
+          id: noticeIdWhileWaiting(entry.id),
+          message: i18n.t('sync.keepOpen'),
+        }),
+      );
     }
     return outcome;
   }

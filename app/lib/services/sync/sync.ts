@@ -1,7 +1,7 @@
 import type {LiveEvent} from '@ninefold/core';
 import {
   liveEventHeard,
-  onlineChanged,
+  networkChanged,
   syncStarted,
 } from '../../store/connection';
 import {selectToken, signedIn, signedOut} from '../../store/session';
@@ -73,7 +73,7 @@ export function startSync(basics: Basics, outbox: Outbox): Sync {
   platform.background.onWake(run);
   // This also tells the state at start-up. The server is tried whatever the device believes.
   platform.connection.onChange(isOnline => {
-    store.dispatch(onlineChanged(isOnline));
+    store.dispatch(networkChanged(isOnline));
     if (!isOnline) {
       live.disconnect();
     }
