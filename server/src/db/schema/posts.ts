@@ -24,6 +24,9 @@ import {
 const undatedLast = (scheduledAt: PgColumn): SQL =>
   sql`coalesce(${scheduledAt}, 'infinity'::timestamptz)`;
 
+const whenPublished = (table: Record<'publishedAt' | 'updatedAt', PgColumn>): SQL =>
+  sql`coalesce(${table.publishedAt}, ${table.updatedAt})`;
+
 export const posts = pgTable(
   'posts',
   {
@@ -68,6 +71,7 @@ export const posts = pgTable(
       index('posts_in_line')
         .on(table.accountId, table.scheduledAt, table.gridOrder)
         .where(isInLine(table)),
+      index('posts_published').on(table.accountId, whenPublished(table), table.id).where(sql`${table.status} = 'published'`),
       index('posts_by_media').using('gin', table.mediaIds),
     ];
   },
@@ -75,5 +79,6 @@ export const posts = pgTable(
 
 export type PostRow = typeof posts.$inferSelect;
 
-/** Filter and sort by this, not by `scheduledAt`: it is what the indexes hold. */
+/** Filter and sort by these, not by the columns: they are what the indexes hold. */
 export const slotTime = undatedLast(posts.scheduledAt);
+export const publishedTime = whenPublished(posts);
