@@ -10,7 +10,7 @@ import {
 } from '@ninefold/core';
 import {pageOf, readCursor} from '../db/paging';
 import {importedPosts} from '../db/schema/feed';
-import {posts} from '../db/schema/posts';
+import {posts, publishedTime} from '../db/schema/posts';
 import type {Call} from '../http/route';
 import {toPost} from '../posts/toPost';
 import {isGoneFromProfile, isNotOurs} from './ownPosts';
@@ -29,7 +29,6 @@ function after(
 }
 
 async function listOurs({db, links, input}: Listing): Promise<ProfilePost[]> {
-  const time = sql`coalesce(${posts.publishedAt}, ${posts.updatedAt})`;
   const rows = await db
     .select({row: posts, isGone: isGoneFromProfile(db)})
     .from(posts)
@@ -37,10 +36,10 @@ async function listOurs({db, links, input}: Listing): Promise<ProfilePost[]> {
       and(
         eq(posts.accountId, input.accountId),
         eq(posts.status, 'published'),
-        after(input.cursor, time, posts.id),
+        after(input.cursor, publishedTime, posts.id),
       ),
     )
-    .orderBy(desc(time), desc(posts.id))
+    .orderBy(desc(publishedTime), desc(posts.id))
     .limit(input.limit + 1);
   return rows.map(({row, isGone}) => ({
     ...toProfilePost(toPost(links, row)),

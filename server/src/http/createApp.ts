@@ -35,6 +35,8 @@ export function createApp(
   const {settings, log} = services;
   const app = express();
   app.set('trust proxy', settings.TRUST_PROXY);
+  // No answer of the API may be cached, so hashing each is wasted.
+  app.set('etag', false);
   app.use(securityHeaders(settings.PUBLIC_URL));
   app.use(compression());
   app.use(express.json({limit: `${MAX_BODY_MB}mb`}));

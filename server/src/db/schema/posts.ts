@@ -24,8 +24,9 @@ import {
 const undatedLast = (scheduledAt: PgColumn): SQL =>
   sql`coalesce(${scheduledAt}, 'infinity'::timestamptz)`;
 
-const whenPublished = (table: Record<'publishedAt' | 'updatedAt', PgColumn>): SQL =>
-  sql`coalesce(${table.publishedAt}, ${table.updatedAt})`;
+const whenPublished = (
+  table: Record<'publishedAt' | 'updatedAt', PgColumn>,
+): SQL => sql`coalesce(${table.publishedAt}, ${table.updatedAt})`;
 
 export const posts = pgTable(
   'posts',
@@ -71,7 +72,9 @@ export const posts = pgTable(
       index('posts_in_line')
         .on(table.accountId, table.scheduledAt, table.gridOrder)
         .where(isInLine(table)),
-      index('posts_published').on(table.accountId, whenPublished(table), table.id).where(sql`${table.status} = 'published'`),
+      index('posts_published')
+        .on(table.accountId, whenPublished(table), table.id)
+        .where(sql`${table.status} = 'published'`),
       index('posts_by_media').using('gin', table.mediaIds),
     ];
   },
