@@ -164,5 +164,3 @@ export function createFakeApi() {
     },
   };
 }
-
-export type FakeApi = ReturnType<typeof createFakeApi>;

@@ -43,7 +43,7 @@ export function blankDraft(accountId: string): Revisable {
   };
 }
 
-export function formatOf(slides: Pick<SlideFacts, 'type'>[]): PostFormat {
+function formatOf(slides: Pick<SlideFacts, 'type'>[]): PostFormat {
   if (slides.length === 1) {
     return slides[0]?.type === 'video' ? 'video' : 'single';
   }

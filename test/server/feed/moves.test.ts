@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {compareSlots, freeSlots, type Post} from '@ninefold/core';
 import {bringForward} from '../../../dev/bringForward';
-import {listen} from '../../support/listen';
+import {listen} from '../../../dev/listen';
 import {stackForFile} from '../../support/stackForFile';
 import {pair, plan} from './support';
 

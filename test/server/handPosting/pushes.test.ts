@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {createClient} from '../../../dev/client';
 import {alertUsers} from '../../../server/src/notifications/alertUsers';
-import {listen} from '../../support/listen';
+import {listen} from '../../../dev/listen';
 import {stackForFile} from '../../support/stackForFile';
 import {PASSWORD, type Person} from '../../support/team';
 import {addDevice, createHandTeam} from './support';

@@ -8,7 +8,7 @@ import {
   sessions,
   users,
 } from '../../../server/src/db/schema/people';
-import {listen} from '../../support/listen';
+import {listen} from '../../../dev/listen';
 import {mailedCode} from '../../support/mailedCode';
 import {stackForFile} from '../../support/stackForFile';
 import {createTeam, PASSWORD, signUp} from '../../support/team';

@@ -3,7 +3,7 @@ import {join} from 'node:path';
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {posts} from '../../../server/src/db/schema/posts';
-import {listen} from '../../support/listen';
+import {listen} from '../../../dev/listen';
 import {stackForFile} from '../../support/stackForFile';
 import {createTeam} from '../../support/team';
 

@@ -2,7 +2,7 @@ import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {LIVE_SIGNED_OUT_CODE, type PostStatus} from '@ninefold/core';
 import {posts} from '../../../server/src/db/schema/posts';
-import {listen} from '../../support/listen';
+import {listen} from '../../../dev/listen';
 import {stackForFile} from '../../support/stackForFile';
 import {createTeam} from '../../support/team';
 

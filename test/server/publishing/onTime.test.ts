@@ -2,7 +2,7 @@ import {sql} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
 import {fromNow, HOUR_MS, MINUTE_MS} from '@ninefold/core';
 import {drawVideo} from '../../../dev/pictures/video';
-import {listen} from '../../support/listen';
+import {listen} from '../../../dev/listen';
 import {stackForFile} from '../../support/stackForFile';
 import {eventually, publishingTeam} from './support';
 
