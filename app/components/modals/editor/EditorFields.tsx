@@ -19,7 +19,7 @@ interface EditorFieldsProps {
 
 export function EditorFields({
   postId,
-  state: {form, change},
+  state: {form, change, tool, showTool},
   review,
 }: EditorFieldsProps): ReactElement {
   const workspace = useWorkspace();
@@ -56,6 +56,8 @@ export function EditorFields({
           slides={slides}
           networks={networks}
           findings={about('mediaIds')}
+          tool={tool}
+          onShowTool={showTool}
           onChange={mediaIds => change({mediaIds})}
           onPostByHand={() => change({byHand: true})}
         />

@@ -11,12 +11,15 @@ import {MediaFindings} from './MediaFindings';
 import type {Finding} from './review';
 import {Slide, slideSize} from './Slide';
 import {SlideTools} from './SlideTools';
+import type {MediaTool} from './usePostForm';
 
 interface MediaFieldProps {
   mediaIds: string[];
   slides: (MediaItem | undefined)[];
   networks: Network[];
   findings: Finding[];
+  tool?: MediaTool;
+  onShowTool: (tool?: MediaTool) => void;
   onChange: (mediaIds: string[]) => void;
   onPostByHand: () => void;
 }
@@ -26,13 +29,13 @@ export function MediaField({
   slides,
   networks,
   findings,
+  tool,
+  onShowTool,
   onChange,
   onPostByHand,
 }: MediaFieldProps): ReactElement {
   const {t} = useTranslation();
   const [chosen, setChosen] = useState(-1);
-  const [isPicking, setPicking] = useState(false);
-  const [cropping, setCropping] = useState<number | null>(null);
   const chosenId = mediaIds[chosen];
   const others = mediaIds.filter((_, index) => index !== chosen);
   const items = slides.filter(slide => slide !== undefined);
@@ -49,10 +52,12 @@ export function MediaField({
     },
   );
 
+  const crop = (slide: number): void => onShowTool({name: 'crop', slide});
+  const closeTool = (): void => onShowTool(undefined);
+
   function finish(ids: string[]): void {
     onChange(ids);
-    setPicking(false);
-    setCropping(null);
+    closeTool();
   }
 
   return (
@@ -85,7 +90,7 @@ export function MediaField({
           );
         })}
         <Touchable
-          onPress={() => setPicking(true)}
+          onPress={() => onShowTool({name: 'picker'})}
           style={[slideSize, styles.add]}>
           <Icon icon={faPlus} size={20} color="action" />
           <Text variant="tiny" color="action" centered>
@@ -101,7 +106,7 @@ export function MediaField({
             onChange([...others.slice(0, to), chosenId, ...others.slice(to)]);
             setChosen(to);
           }}
-          onCrop={canCrop ? () => setCropping(chosen) : undefined}
+          onCrop={canCrop ? () => crop(chosen) : undefined}
           onRemove={() => {
             onChange(others);
             setChosen(-1);
@@ -111,23 +116,23 @@ export function MediaField({
       <MediaFindings
         findings={findings}
         onCrop={slide =>
-          setCropping(slide ?? items.findIndex(({type}) => type === 'photo'))
+          crop(slide ?? items.findIndex(({type}) => type === 'photo'))
         }
         onPostByHand={onPostByHand}
       />
-      {isPicking && (
+      {tool?.name === 'picker' && (
         <MediaPicker
           selectedIds={mediaIds}
           onDone={finish}
-          onClose={() => setPicking(false)}
+          onClose={closeTool}
         />
       )}
-      {cropping !== null && (
+      {tool?.name === 'crop' && (
         <CropDialog
           items={items}
-          index={cropping}
+          index={tool.slide}
           onDone={finish}
-          onClose={() => setCropping(null)}
+          onClose={closeTool}
         />
       )}
     </Section>

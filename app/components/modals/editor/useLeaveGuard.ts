@@ -6,7 +6,7 @@ import type {FormState} from './usePostForm';
 
 /** Asks before unsaved edits are lost, however the editor is left. Returns the way out after a save. */
 export function useLeaveGuard(
-  {isDirty, discard}: FormState,
+  {isDirty, discard, tool, showTool}: FormState,
   isSaving: boolean,
 ): () => void {
   const {t} = useTranslation();
@@ -14,7 +14,11 @@ export function useLeaveGuard(
   const confirm = useConfirm();
   const isSaved = useRef(false);
 
-  usePreventRemove(isDirty, async ({data}) => {
+  usePreventRemove(isDirty || tool !== undefined, async ({data}) => {
+    // A browser's Back knows only routes, and the picker is not one.
+    if (tool && !isSaved.current) {
+      return showTool(undefined);
+    }
     const mayLeave =
       isSaved.current ||
       isSaving ||

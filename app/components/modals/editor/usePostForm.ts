@@ -16,6 +16,9 @@ import type {EditorParams} from '../../../types/navigation';
 import type {PostEdits, PostForm} from '../../../types/postForm';
 import {differences, formOf, newForm, newlyAsked, only} from './form';
 
+/** What lies over the editor: the media picker, or a slide being cropped. */
+export type MediaTool = {name: 'picker'} | {name: 'crop'; slide: number};
+
 export interface FormState {
   form: PostForm;
   /** The fields in which the form differs from the saved post. */
@@ -23,6 +26,8 @@ export interface FormState {
   isDirty: boolean;
   /** The edits are from an earlier visit, which a crash or a restart cut short. */
   isRestored: boolean;
+  tool?: MediaTool;
+  showTool: (tool?: MediaTool) => void;
   change: (values: PostEdits) => void;
   discard: () => void;
   /** Leaves it to the outbox to keep the edits, unless the save is refused while the editor is open. */
@@ -38,6 +43,7 @@ export function usePostForm(params: EditorParams, post?: Post): FormState {
   const kept = useAppSelector(state => selectEdits(state, id));
   const [openedAt] = useState(Date.now);
   const [wasRestored, setRestored] = useState(kept !== undefined);
+  const [tool, showTool] = useState<MediaTool>();
   const isOpen = useRef(false);
   const isSaving = useRef(false);
   useEffect(() => {
@@ -109,6 +115,8 @@ export function usePostForm(params: EditorParams, post?: Post): FormState {
     edits: only(form, edited),
     isDirty,
     isRestored: wasRestored && isDirty,
+    tool,
+    showTool,
     change,
     discard,
     handOver,
