@@ -47,6 +47,7 @@ test('a post in trouble warns, shows its next attempt, is stopped and is resched
   await expectAccessible(page);
   await page.getByRole('button', {name: 'Reschedule 2 posts'}).click();
   await expect(page.getByText('2 posts rescheduled')).toBeVisible();
+  await expect(page.getByText(/changed elsewhere/i)).toHaveCount(0);
   const [first, second] = [await team.read(missed), await team.read(post)];
   expect([first.status, second.status]).toEqual(['scheduled', 'scheduled']);
   expect(first.scheduledAt! < second.scheduledAt!).toBe(true);

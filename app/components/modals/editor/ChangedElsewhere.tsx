@@ -2,7 +2,8 @@ import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import {differingFields, type EditableField, type Post} from '@ninefold/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWorkspace} from '../../../lib/store/hooks';
+import {useAppSelector, useWorkspace} from '../../../lib/store/hooks';
+import {selectOutbox} from '../../../lib/store/outbox';
 import {Banner, useToast} from '../../ui';
 import {formFieldOf, formOf, only} from './form';
 import type {FormState} from './usePostForm';
@@ -30,8 +31,14 @@ export function ChangedElsewhere({
   const {timezone} = useWorkspace();
   const toast = useToast();
   const [seen, setSeen] = useState<Post | null>(post);
+  const isRescheduling = useAppSelector(root =>
+    selectOutbox(root).some(
+      ({name, patches}) => name === 'reschedulePosts' && post.id in patches,
+    ),
+  );
   // Neither this person's own save nor the cache catching up on opening is news.
-  const expectsChange = saving.busyWith || (isLoading && !state.isDirty);
+  const expectsChange =
+    saving.busyWith || isRescheduling || (isLoading && !state.isDirty);
   if (expectsChange ? seen : !seen) {
     setSeen(expectsChange ? null : post);
   }
