@@ -20,6 +20,8 @@ export interface Fault {
   ifAbsent?: 'retry' | 'fail';
   /** What was prepared is of no more use (for `check`: once the post is known not to be live). */
   prepareAgain?: boolean;
+  /** For `retry`: what was prepared gets one more try before it is given up. */
+  prepareAgainIfRepeated?: boolean;
   /** For `retry`: meeting this fault a second time is permanent. */
   onlyOnce?: boolean;
   /** After an unclear call, this refusal suggests that the earlier call landed. */

@@ -43,7 +43,7 @@ const expected: Record<GraphError | 'badGateway', Partial<Fault>> = {
   containerFailed: newContainer,
   uploadFailed: newContainer,
   mediaMissing: newContainer,
-  containerMissing: newContainer,
+  containerMissing: {...retry, prepareAgainIfRepeated: true},
   notReady: wait,
   imageTooLarge: fail('8 MB'),
   imageFormat: fail('JPEG'),

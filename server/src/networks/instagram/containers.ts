@@ -60,7 +60,9 @@ export async function containerStatus(
   );
   if (!result.ok) {
     // Here the missing object is the container, so the account is not to blame.
-    return result.fault.code === 'not_found' ? faulted(CONTAINER_LOST) : result;
+    return ['not_found', 'container_missing'].includes(result.fault.code)
+      ? faulted(CONTAINER_LOST)
+      : result;
   }
   switch (result.value.status_code) {
     case 'ERROR':

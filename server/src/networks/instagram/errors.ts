@@ -90,7 +90,15 @@ const TABLE: Row[] = [
     message:
       'Instagram could not download the media from this server. Ask whoever runs Ninefold to check that its public address (PUBLIC_URL) can be reached from the internet.',
   },
-  {subcodes: [2207020, 2207053, 2207006, 2207008], ...CONTAINER_LOST},
+  {subcodes: [2207020, 2207053, 2207006], ...CONTAINER_LOST},
+  {
+    // Instagram often finds the same container a minute later.
+    subcodes: [2207008],
+    action: 'retry',
+    prepareAgainIfRepeated: true,
+    code: 'container_missing',
+    message: 'Instagram could not find the media it was given. Try again.',
+  },
   {subcodes: [2207032], unclear: true, ...CONTAINER_LOST},
   {
     subcodes: [2207027],

@@ -34,9 +34,12 @@ export function afterFault(
   fault: Fault,
   moment: Moment,
 ): Outcome {
+  const startsOver =
+    fault.prepareAgain ||
+    (fault.prepareAgainIfRepeated && post.faults.includes(fault.code));
   const againAt = (time: number): Outcome => ({
     ...showing(fault),
-    ...(fault.prepareAgain ? {...nothingPrepared, step: 'prepare'} : {step}),
+    ...(startsOver ? {...nothingPrepared, step: 'prepare'} : {step}),
     lookAt: at(time),
     nextAttemptAt: at(time),
   });
@@ -44,7 +47,9 @@ export function afterFault(
     return {...failed(reasons.needsReconnecting), expiresAccount: true};
   }
   if (fault.action === 'wait') {
-    return {...againAt(endOfWait(post, fault, moment)), event: 'waiting'};
+    // The pause is the whole account's, so this post keeps its place in the line.
+    const end = endOfWait(post, fault, moment);
+    return {...againAt(end), turnAt: null, event: 'waiting'};
   }
   const pauseMs = moment.timing.retryMs[post.faults.length];
   if (pauseMs === undefined || isPermanent(post, fault)) {
