@@ -6,9 +6,8 @@ import {listen} from '../../../dev/listen';
 import {stackForFile} from '../../support/stackForFile';
 import {eventually, publishingTeam} from './support';
 
-const ORDER_WAIT_MS = 5000;
 const stack = stackForFile({
-  worker: {processingPollMs: 50, orderWaitMs: ORDER_WAIT_MS, sweepMs: 200},
+  worker: {processingPollMs: 50, sweepMs: 200},
 });
 
 describe.concurrent('going out', () => {
@@ -120,19 +119,23 @@ describe.concurrent("an account's order", () => {
     expect(team.liveCaptions()).toEqual(['A', 'B', 'C']);
   });
 
-  test('a stuck post is waited for only so long, and the rest keep their order', async () => {
+  test('a stuck post is waited for only 2 minutes, and the rest keep their order', async () => {
     const team = await publishingTeam(stack);
     const stuck = await team.schedule();
     const b = await team.schedule({caption: 'B'});
     const c = await team.schedule({caption: 'C'});
     await Promise.all([team.prepare(b), team.prepare(c)]);
     team.failNext({call: 'process', error: 'stuck'});
-    const dueAt = await team.makeDue([stuck, b, c]);
+    await team.makeDue([stuck, b, c]);
+    await team.reaches(stuck, {turnAt: expect.any(String)});
+    await team.reaches(c, {status: 'publishing'});
+    const turnAt = fromNow(500 - 2 * MINUTE_MS);
+    await team.rewrite(stuck, {turnAt});
 
     await team.reaches(c, {status: 'published'});
     expect(team.liveCaptions()).toEqual(['B', 'C']);
     expect(team.live()[0]!.receivedAt).toBeGreaterThanOrEqual(
-      Date.parse(dueAt) + ORDER_WAIT_MS,
+      Date.parse(turnAt) + 2 * MINUTE_MS,
     );
   });
 

@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import type {Preparation} from '../../networks/publisher';
 import type {Fault, NetworkResult} from '../../networks/result';
 import {afterFault, endOfWait, isPermanent} from './afterFault';
@@ -102,17 +103,25 @@ export function afterPrepare(
   if (!result.ok && result.fault.suggestsLive) {
     return failed(reasons.unconfirmed);
   }
+  if (!result.ok && result.fault.code === 'not_ready') {
+    return stillProcessing(post, moment);
+  }
   if (!result.ok) {
     return post.status === 'scheduled'
       ? afterEarlyFault(post, result.fault, moment)
       : afterFault('prepare', post, result.fault, moment);
   }
   const {prepared, ready} = result.value;
+  // A carousel's own container gets the whole limit, however long ago its slides went.
+  const isUnchanged = isDeepStrictEqual(prepared, post.prepared);
+  const preparedAt = isUnchanged ? post.preparedAt : at(moment.now);
   return {
     ...showing(null),
     nextAttemptAt: null,
     prepared,
-    preparedAt: post.preparedAt ?? at(moment.now),
-    ...(ready ? {step: 'commit', lookAt: null} : stillProcessing(post, moment)),
+    preparedAt,
+    ...(ready
+      ? {step: 'commit', lookAt: null}
+      : stillProcessing({...post, preparedAt}, moment)),
   };
 }

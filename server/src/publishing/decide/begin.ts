@@ -39,11 +39,27 @@ function sending({doubt}: PostState, {now}: Moment): Outcome {
   };
 }
 
-/** `isBehind`: an earlier post of the same account is still to be waited for. */
+/** The first earlier post of the same account that is still to be waited for. */
+export type PostAhead = Pick<
+  PostState,
+  'turnAt' | 'nextAttemptAt' | 'errorCode' | 'errorMessage'
+>;
+
+/** A pause that the network asked of the post ahead is shared, with its reason. */
+function waitingBehind(
+  {turnAt, ...pause}: PostAhead,
+  {now, timing}: Moment,
+): Outcome {
+  const isPaused = turnAt === null && (pause.nextAttemptAt ?? '') > at(now);
+  return isPaused
+    ? {...pause, turnAt: null, lookAt: pause.nextAttemptAt}
+    : {turnAt: null, lookAt: at(now + timing.sweepMs)};
+}
+
 export function begin(
   step: Step,
   post: PostState,
-  isBehind: boolean,
+  ahead: PostAhead | undefined,
   moment: Moment,
 ): Beginning {
   const {now, timing} = moment;
@@ -59,24 +75,21 @@ export function begin(
     return only(failed(reasons.missed(timing)));
   }
   const faults = post.status === 'scheduled' ? [] : post.faults;
-  const due: Outcome = {
-    status: 'publishing',
-    faults,
-    turnAt: post.turnAt ?? at(now),
-  };
+  const due: Outcome = {status: 'publishing', faults};
   if (post.nextAttemptAt && now < Date.parse(post.nextAttemptAt)) {
     return only({...due, step, lookAt: post.nextAttemptAt});
   }
   const trying: Outcome = {
     ...due,
     ...showing(null),
+    turnAt: post.turnAt ?? at(now),
     attempts: faults.length,
     nextAttemptAt: null,
   };
   if (step !== 'commit') {
     return calling({...trying, ...preparing(post, moment)});
   }
-  return isBehind
-    ? only({...trying, turnAt: null, lookAt: at(now + timing.sweepMs)})
+  return ahead
+    ? only({...trying, ...waitingBehind(ahead, moment)})
     : calling({...trying, ...sending(post, moment)});
 }

@@ -10,7 +10,7 @@ import type {Timing} from '../timing';
 import type {Turn} from '../turn';
 import {needsStepBy, nextLook, type LaneName} from './agenda';
 import {isAnyOf} from './isAnyOf';
-import {findBehind} from './order';
+import {findPostsAhead} from './order';
 import {saveOutcomes} from './saveOutcomes';
 
 /** Passes over posts that another worker, or an edit, has locked. */
@@ -98,20 +98,20 @@ export async function claimPosts(
 ): Promise<Turn[]> {
   const turns = await readTurns(tx, step, rows);
   const moment = {now: Date.now(), timing};
-  const behind =
+  const ahead =
     step === 'commit'
-      ? await findBehind(
+      ? await findPostsAhead(
           tx,
           rows.map(({id}) => id),
           moment,
         )
-      : new Set();
+      : undefined;
   const lease = {claim: randomUUID(), lookAt: at(moment.now + timing.leaseMs)};
   const begun = turns.map(turn => {
     const {outcome, calls} = begin(
       step,
       turn.post,
-      behind.has(turn.post.id),
+      ahead?.get(turn.post.id),
       moment,
     );
     return {turn, calls, outcome: Object.assign(outcome, calls ? lease : {})};

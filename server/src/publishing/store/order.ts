@@ -3,6 +3,7 @@ import {alias} from 'drizzle-orm/pg-core';
 import type {Queryable} from '../../db/database';
 import {posts} from '../../db/schema/posts';
 import {isInLine} from '../../db/schema/publishingColumns';
+import type {PostAhead} from '../decide/begin';
 import {at, type Moment} from '../decide/outcome';
 import {unseen} from './agenda';
 import {isAnyOf} from './isAnyOf';
@@ -10,16 +11,21 @@ import {isAnyOf} from './isAnyOf';
 const earlier = alias(posts, 'earlier');
 
 /**
- * Which of these posts must wait for an earlier one of their account. The wait runs
+ * The earlier post of its account, if any, that each of these waits for. The wait runs
  * from when that one's turn came, so that one stuck post leaves the rest in order.
  */
-export async function findBehind(
+export async function findPostsAhead(
   tx: Queryable,
   ids: string[],
   {now, timing}: Moment,
-): Promise<Set<string>> {
+): Promise<Map<string, PostAhead>> {
   const awaited = tx
-    .select({id: earlier.id})
+    .select({
+      turnAt: earlier.turnAt,
+      nextAttemptAt: earlier.nextAttemptAt,
+      errorCode: earlier.errorCode,
+      errorMessage: earlier.errorMessage,
+    })
     .from(earlier)
     .where(
       and(
@@ -32,14 +38,16 @@ export async function findBehind(
         ),
       ),
     )
+    .orderBy(earlier.scheduledAt, earlier.gridOrder)
     .limit(1)
     .as('awaited');
+  const {turnAt, nextAttemptAt, errorCode, errorMessage} = awaited;
   const rows = await tx
-    .select({id: posts.id})
+    .select({id: posts.id, turnAt, nextAttemptAt, errorCode, errorMessage})
     .from(posts)
     .crossJoinLateral(awaited)
     .where(isAnyOf(posts.id, ids));
-  return new Set(rows.map(({id}) => id));
+  return new Map(rows.map(({id, ...ahead}) => [id, ahead]));
 }
 
 /** Calls up the first post that waits for its turn on each account. True if any does. */
