@@ -5,16 +5,15 @@ import type {AccountAccess, NetworkPublisher} from '../networks/publisher';
 import {
   faulted,
   inDoubt,
-  succeeded,
   type Fault,
   type NetworkResult,
 } from '../networks/result';
 import type {Services} from '../services';
-import {afterCheck, doubtOf} from './decide/afterCheck';
+import {afterCheck} from './decide/afterCheck';
 import {afterCommit, afterLink} from './decide/afterCommit';
 import {afterPrepare, isLostPoll} from './decide/afterPrepare';
 import type {Moment, Outcome} from './decide/outcome';
-import {withoutKnownPosts} from './store/withoutKnownPosts';
+import {search} from './search';
 import type {Timing} from './timing';
 import type {Turn} from './turn';
 
@@ -37,8 +36,9 @@ export async function takeStep(
   services: Services,
   database: WorkerDatabase,
   timing: Timing,
-  {step, post, account, media}: Turn,
+  turn: Turn,
 ): Promise<Outcome> {
+  const {step, post, account, media} = turn;
   const {links, log, networks, settings} = services;
   const network: NetworkPublisher = networks[account.network].publisher;
   const {caption, prepared} = post;
@@ -86,22 +86,9 @@ export async function takeStep(
     }
     case 'check': {
       const lookedAt = Date.now();
-      const since = new Date(doubtOf(post).since);
-      const result = await ask(async access => {
-        const seen = await network.check(
-          access,
-          caption,
-          prepared ?? {},
-          since,
-        );
-        return seen.ok
-          ? succeeded(
-              await database.run(db =>
-                withoutKnownPosts(db, account.id, seen.value),
-              ),
-            )
-          : seen;
-      });
+      const result = await ask(access =>
+        search(database, network, access, turn),
+      );
       return afterCheck(post, result, lookedAt, moment());
     }
     case 'link': {

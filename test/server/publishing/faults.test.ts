@@ -2,11 +2,14 @@ import {describe, expect, test} from 'vitest';
 import {fromNow, HOUR_MS, MINUTE_MS} from '@ninefold/core';
 import {drawPhoto} from '../../../dev/pictures/artwork';
 import {stackForFile} from '../../support/stackForFile';
+import {createTeam} from '../../support/team';
 import {eventually, publishingTeam} from './support';
+
+const PHOTO_MS = 100;
 
 // The durations are the real ones but for these, and tests move a post's own times instead.
 const stack = stackForFile({
-  instagram: {photoMs: 100},
+  instagram: {photoMs: PHOTO_MS},
   worker: {
     processingPollMs: 50,
     earlyRetryMs: [20, 20, 20],
@@ -110,6 +113,40 @@ describe.concurrent('clear faults', () => {
     expect(team.calls('create')).toHaveLength(2);
   });
 
+  test('a container that is not found at publishing is tried once more, and then made anew', async () => {
+    const team = await publishingTeam(stack);
+    team.failNext({call: 'publish', error: 'containerMissing', times: 2});
+    const post = await team.postNow();
+    for (const attempts of [0, 1]) {
+      await team.reaches(post, {errorCode: 'container_missing', attempts});
+      expect(team.calls('create')).toHaveLength(1);
+      await team.skipWait(post);
+    }
+
+    await team.reaches(post, {status: 'published', attempts: 2});
+    expect(team.calls('create')).toHaveLength(2);
+    expect(team.live()).toHaveLength(1);
+  });
+
+  test('a carousel whose slides went an hour ago is not taken for stuck', async () => {
+    const team = await publishingTeam(stack);
+    team.failNext({call: 'status', error: 'badGateway', times: 2});
+    team.failNext({call: 'status', error: 'throttled'});
+    const slides = [await team.addPhoto(), await team.addPhoto()];
+    const post = await team.postNow({mediaIds: slides.map(({id}) => id)});
+    await team.reaches(post, {
+      errorCode: 'throttled',
+      preparedAt: expect.any(String),
+    });
+    const processedAt = Date.now() + PHOTO_MS;
+    await eventually(() => expect(Date.now()).toBeGreaterThan(processedAt));
+    await team.rewrite(post, {preparedAt: fromNow(-HOUR_MS)});
+    await team.skipWait(post);
+
+    await team.reaches(post, {status: 'published', attempts: 0});
+    expect(team.calls('create')).toHaveLength(3);
+  });
+
   test('media that cannot be fetched twice, and then can, makes one post and no alarm', async () => {
     const team = await publishingTeam(stack);
     team.failNext({call: 'create', error: 'mediaUnreachable', times: 2});
@@ -177,6 +214,25 @@ describe.concurrent('clear faults', () => {
     });
   });
 
+  test('posts that fall due while the quota is spent share the wait, and keep their order', async () => {
+    const team = await publishingTeam(stack);
+    team.failNext({call: 'publish', error: 'quotaSpent'});
+    const first = await team.postNow({caption: 'First'});
+    const {nextAttemptAt} = await team.reaches(first, {
+      errorCode: 'quota_spent',
+    });
+    const second = await team.postNow({caption: 'Second'});
+    await team.reaches(second, {errorCode: 'quota_spent', nextAttemptAt});
+
+    await team.skipWait(second);
+    await team.reaches(second, {nextAttemptAt});
+    expect(team.calls('publish')).toHaveLength(1);
+    await team.skipWait(first);
+    await team.skipWait(second);
+    await team.reaches(second, {status: 'published', attempts: 0});
+    expect(team.liveCaptions()).toEqual(['First', 'Second']);
+  });
+
   test('code 190 with three posts due fails all three, with one push a device', async () => {
     const team = await publishingTeam(stack);
     const pushToken = `phone-${team.account.id}`;
@@ -237,6 +293,49 @@ describe.concurrent('unclear answers', () => {
       status: 'published',
     });
     expect(second.externalPostId).toBe(team.live()[1]!.id);
+  });
+
+  test('nor is a captionless post that another workspace is sending to the same account', async () => {
+    const [team, other] = [
+      await publishingTeam(stack),
+      await createTeam(stack),
+    ];
+    const twin = await other.addPost(
+      await other.addBusiness(team.account.handle),
+      {caption: ''},
+    );
+    team.failNext({call: 'publish', error: 'dropped'});
+    team.failNext({call: 'publish', delayMs: 1000});
+    const post = await team.postNow({caption: ''});
+    await team.reaches(post, {doubt: expect.objectContaining({looks: 4})});
+
+    await team.makeDue(twin);
+    await eventually(() => expect(team.live()).toHaveLength(1));
+    await team.rewrite(post, {lookAt: fromNow()});
+    await team.reaches(post, {doubt: expect.objectContaining({looks: 5})});
+    const theirs = await team.reaches(twin, {status: 'published'});
+    await team.rewrite(post, {sentAt: fromNow(-90_000), lookAt: fromNow()});
+
+    const ours = await team.reaches(post, {status: 'published'});
+    expect(team.live()).toMatchObject([
+      {id: theirs.externalPostId},
+      {id: ours.externalPostId},
+    ]);
+  });
+
+  test('two equal matches need no person where the container says that it is published', async () => {
+    const team = await publishingTeam(stack);
+    await stack.instagram.seedPost(team.account.externalId, {
+      caption: 'Twin',
+      images: [await drawPhoto({width: 40, height: 40})],
+    });
+    team.failNext({call: 'publish', error: 'dropped', yetDone: true});
+
+    await team.reaches(await team.postNow({caption: 'Twin'}), {
+      status: 'published',
+      externalPostId: null,
+    });
+    expect(team.calls('publish')).toHaveLength(1);
   });
 
   test('not finding it counts only 90 s after the call, and the retry has a check of its own', async () => {

@@ -14,6 +14,11 @@ import {
   type PostState,
 } from './outcome';
 
+export interface Finding extends Sighting {
+  /** A match could as well be another post of ours, whose fate is also unknown. */
+  isContested?: boolean;
+}
+
 /** A worker that died mid-call left only `sentAt`. */
 export function doubtOf({doubt, sentAt}: PostState): Doubt {
   return doubt ?? {since: sentAt ?? at(0), fault: null, looks: 0};
@@ -81,7 +86,7 @@ function afterAbsence(post: PostState, moment: Moment): Outcome {
 /** `lookedAt` is when the search began: only what the network showed by then is known. */
 export function afterCheck(
   post: PostState,
-  result: NetworkResult<Sighting>,
+  result: NetworkResult<Finding>,
   lookedAt: number,
   moment: Moment,
 ): Outcome {
@@ -93,14 +98,14 @@ export function afterCheck(
       expiresAccount: result.fault.action === 'reconnect',
     };
   }
-  const [match, rival] = result.value.matches;
-  if (match) {
-    return rival ? unconfirmed : published(post, match, moment);
+  const {matches, knownLive, isContested} = result.value;
+  const [match, rival] = matches;
+  // Where it cannot be told which post is ours, the network may still vouch for it.
+  const unnamed = knownLive ? published(post, null, moment) : unconfirmed;
+  if (match && !isContested) {
+    return rival ? unnamed : published(post, match, moment);
   }
-  if (result.value.knownLive) {
-    return lookAgain(post, lookedAt, moment) ?? published(post, null, moment);
-  }
-  return lookedAt < absenceCountsAt(post, moment)
-    ? (lookAgain(post, lookedAt, moment) ?? unconfirmed)
+  return isContested || knownLive || lookedAt < absenceCountsAt(post, moment)
+    ? (lookAgain(post, lookedAt, moment) ?? unnamed)
     : afterAbsence(post, moment);
 }

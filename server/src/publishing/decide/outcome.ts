@@ -94,7 +94,8 @@ export function published(
     step: needsLink ? 'link' : null,
     lookAt: needsLink ? at(now) : null,
     nextAttemptAt: null,
-    prepared: null,
+    // An unnamed post is told from its look-alikes by what was prepared.
+    ...(live && {prepared: null}),
     doubt: null,
     faults: [],
   };
