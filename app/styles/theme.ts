@@ -53,6 +53,9 @@ export const radius = {control: 8, card: 12, dialog: 16, round: 999} as const;
 /** The least width and height of anything that can be tapped. */
 export const touchSize = 44;
 
+/** How far text grows with the device's text size where there is no room to wrap or scroll. */
+export const tightTextScale = 1.3;
+
 export const breakpoints = {wide: 900, extraWide: 1280} as const;
 
 export const shadows = {

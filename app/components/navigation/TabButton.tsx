@@ -1,7 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {colors, radius, space, touchSize} from '../../styles/theme';
+import {
+  colors,
+  radius,
+  space,
+  touchSize,
+  tightTextScale,
+} from '../../styles/theme';
 import type {TabParams} from '../../types/navigation';
 import {CountBadge, Icon, Text, Touchable, useLayout} from '../ui';
 import {tabIcons} from './tabIcons';
@@ -40,7 +46,7 @@ export function TabButton({
         strong={selected}
         color={ink}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}>
+        maxFontSizeMultiplier={tightTextScale}>
         {tab}
       </Text>
       {count > 0 && (

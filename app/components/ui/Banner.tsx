@@ -6,6 +6,7 @@ import {
   colors,
   radius,
   space,
+  tightTextScale,
   tones,
   touchSize,
   type Tone,
@@ -59,7 +60,11 @@ export function Banner({
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="label" color={ink} centered>
+          <Text
+            variant="label"
+            color={ink}
+            centered
+            maxFontSizeMultiplier={tightTextScale}>
             {action.label}
           </Text>
         </Touchable>

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {colors, radius, space} from '../../styles/theme';
+import {colors, radius, space, tightTextScale} from '../../styles/theme';
 import {Text} from './Text';
 
 interface CountBadgeProps {
@@ -16,7 +16,11 @@ export function CountBadge({
 }: CountBadgeProps): ReactElement {
   return (
     <View style={[styles.badge, urgent && styles.urgent, style]}>
-      <Text variant="tiny" color="inverse" centered maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="tiny"
+        color="inverse"
+        centered
+        maxFontSizeMultiplier={tightTextScale}>
         {count}
       </Text>
     </View>

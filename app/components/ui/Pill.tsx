@@ -1,6 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {colors, radius, space, tones, type Tone} from '../../styles/theme';
+import {
+  colors,
+  radius,
+  space,
+  tightTextScale,
+  tones,
+  type Tone,
+} from '../../styles/theme';
 import {Icon, type IconDefinition} from './Icon';
 import {Text} from './Text';
 
@@ -21,7 +28,12 @@ export function Pill({
   return (
     <View style={[styles.pill, {backgroundColor: colors[ground]}, style]}>
       {icon && <Icon icon={icon} size={11} color={ink} />}
-      <Text variant="tiny" color={ink} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="tiny"
+        color={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={tightTextScale}
+        style={styles.label}>
         {label}
       </Text>
     </View>

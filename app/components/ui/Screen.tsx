@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, space, touchSize} from '../../styles/theme';
 import {IconButton} from './IconButton';
 import {FormScrollView} from './FormScrollView';
-import {Text} from './Text';
+import {TightText, Text} from './Text';
 
 interface ScreenProps {
   title: string;
@@ -42,37 +42,39 @@ export function Screen({
         styles.screen,
         {paddingLeft: insets.left, paddingRight: insets.right},
       ]}>
-      <View style={[styles.header, {paddingTop: insets.top + space.md}]}>
-        <View style={styles.titleRow}>
-          {onBack && (
-            <IconButton
-              icon={faArrowLeft}
-              label={t('common.back')}
-              onPress={onBack}
-              style={styles.back}
-            />
-          )}
-          <View style={styles.fill}>
-            <Text
-              variant="title"
-              role="heading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}>
-              {title}
-            </Text>
-            {typeof subtitle === 'string' ? (
-              <Text variant="small" color="quiet" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            ) : (
-              subtitle
+      <TightText>
+        <View style={[styles.header, {paddingTop: insets.top + space.md}]}>
+          <View style={styles.titleRow}>
+            {onBack && (
+              <IconButton
+                icon={faArrowLeft}
+                label={t('common.back')}
+                onPress={onBack}
+                style={styles.back}
+              />
             )}
+            <View style={styles.fill}>
+              <Text
+                variant="title"
+                role="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.15}>
+                {title}
+              </Text>
+              {typeof subtitle === 'string' ? (
+                <Text variant="small" color="quiet" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              ) : (
+                subtitle
+              )}
+            </View>
+            {actions}
           </View>
-          {actions}
+          {toolbar}
         </View>
-        {toolbar}
-      </View>
-      {notices}
+        {notices}
+      </TightText>
       {scroll ? (
         <FormScrollView
           contentContainerStyle={[

@@ -26,7 +26,7 @@ export {Screen} from './Screen';
 export {SearchField} from './SearchField';
 export {InlineError, Section} from './Section';
 export {Segmented} from './Segmented';
-export {Text} from './Text';
+export {Text, TightText} from './Text';
 export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
 export {useLayout} from './useLayout';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../styles/theme';
-import {Button, Card, Divider, Text} from '../../ui';
+import {Button, Card, Divider, Text, TightText} from '../../ui';
 import {FirstSteps} from './FirstSteps';
 import {usePlan} from './plan';
 
@@ -25,11 +25,13 @@ export function EmptyCalendar({firstPost}: EmptyCalendarProps): ReactElement {
             {t(`calendar.empty.${firstPost ? 'firstPost' : view}`)}
           </Text>
         </View>
-        <Button
-          variant="outline"
-          label={t('calendar.empty.create')}
-          onPress={create}
-        />
+        <TightText>
+          <Button
+            variant="outline"
+            label={t('calendar.empty.create')}
+            onPress={create}
+          />
+        </TightText>
       </View>
       {firstPost && (
         <>

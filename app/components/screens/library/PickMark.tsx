@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, radius, space} from '../../../styles/theme';
+import {colors, radius, space, tightTextScale} from '../../../styles/theme';
 import {Text} from '../../ui';
 
 interface PickMarkProps {
@@ -19,7 +19,10 @@ export function PickMark({number}: PickMarkProps): ReactElement {
       ]}>
       <View style={[styles.mark, isPicked && styles.pickedMark]}>
         {isPicked && (
-          <Text variant="label" color="inverse" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="label"
+            color="inverse"
+            maxFontSizeMultiplier={tightTextScale}>
             {number}
           </Text>
         )}

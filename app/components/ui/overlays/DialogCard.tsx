@@ -61,13 +61,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
-  body: {gap: space.md, padding: 20},
+  body: {gap: space.md, padding: 20, paddingBottom: space.sm},
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: space.sm,
     padding: 20,
-    paddingTop: 0,
+    paddingTop: space.md,
   },
 });

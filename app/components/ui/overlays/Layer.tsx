@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Modal, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {MostScaleContext} from '../Text';
 
 interface LayerProps {
   label: string;
@@ -28,7 +29,7 @@ export function Layer({
       onRequestClose={onClose}>
       {/* On Android a modal lies outside the app's own gesture root. */}
       <GestureHandlerRootView style={styles.fill}>
-        {children}
+        <MostScaleContext value={undefined}>{children}</MostScaleContext>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -5,7 +5,7 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radius, shadows, space} from '../../../styles/theme';
 import {IconButton} from '../IconButton';
-import {Text} from '../Text';
+import {TightText, Text} from '../Text';
 import {FormScrollView} from '../FormScrollView';
 import {useLayout} from '../useLayout';
 import {DoubleTapShield} from './DoubleTapShield';
@@ -69,26 +69,28 @@ export function ModalPanel({
       behavior="padding"
       style={wide ? styles.backdrop : styles.page}>
       <View style={shape}>
-        <View style={styles.header}>
-          <IconButton
-            icon={faXmark}
-            label={t('common.close')}
-            onPress={onClose}
-            style={styles.close}
-          />
-          <View style={styles.titles}>
-            <Text variant="heading" role="heading" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="small" color="quiet" numberOfLines={2}>
-                {subtitle}
+        <TightText>
+          <View style={styles.header}>
+            <IconButton
+              icon={faXmark}
+              label={t('common.close')}
+              onPress={onClose}
+              style={styles.close}
+            />
+            <View style={styles.titles}>
+              <Text variant="heading" role="heading" numberOfLines={2}>
+                {title}
               </Text>
-            ) : null}
+              {subtitle ? (
+                <Text variant="small" color="quiet" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {actions}
           </View>
-          {actions}
-        </View>
-        {notices}
+          {notices}
+        </TightText>
         {scroll ? (
           <View style={styles.columns}>
             {hasSide && (
@@ -112,7 +114,7 @@ export function ModalPanel({
         )}
         {footer ? (
           <View style={[styles.footer, hasSide && styles.besideSide]}>
-            {footer}
+            <TightText>{footer}</TightText>
             <DoubleTapShield />
           </View>
         ) : null}
