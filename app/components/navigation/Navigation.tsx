@@ -1,6 +1,7 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  type NavigationAction,
   type Theme,
 } from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
@@ -41,6 +42,13 @@ function selectStage(state: RootState): Stage {
     : 'choosingWorkspace';
 }
 
+/** A browser's Back may name a screen of an earlier stage. Any change of state puts the true address back. */
+function restoreAddress({type}: NavigationAction): void {
+  if (type === 'RESET') {
+    navigationRef.setParams({});
+  }
+}
+
 export function Navigation(): ReactElement {
   const {t} = useTranslation();
   const stage = useAppSelector(selectStage);
@@ -59,6 +67,7 @@ export function Navigation(): ReactElement {
         formatter: options =>
           [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}
+      onUnhandledAction={restoreAddress}
       onReady={() => setReady(true)}>
       <RootStack stage={stage} workspaceId={workspaceId} />
     </NavigationContainer>

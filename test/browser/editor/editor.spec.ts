@@ -153,3 +153,21 @@ test("text outlasts the browser's Back and a reload, then goes out now on both n
     )
     .toEqual(['Doors are open', 'Doors are open']);
 });
+
+test("the browser's Back closes the media picker first, then the editor", async ({
+  page,
+  open,
+}) => {
+  await open('calendar');
+  await button(page, 'Create post').click();
+  await page.waitForURL(/editor/);
+  await button(page, 'Add media').click();
+  const picker = page.getByRole('heading', {name: 'Add media'});
+  await expect(picker).toBeVisible();
+  await page.goBack();
+  await expect(picker).toBeHidden();
+  await expect(page).toHaveURL(/editor/);
+  await expect(button(page, 'Schedule')).toBeVisible();
+  await page.goBack();
+  await expect(button(page, 'Schedule')).toBeHidden();
+});

@@ -63,6 +63,23 @@ test('an invite opened while signed out carries on through sign-up and a reload 
   await expect(page.getByText('Harbor Coffee')).toBeVisible();
 });
 
+test('Back after joining by invite keeps the address of Calendar', async ({
+  page,
+  stack,
+  team,
+}) => {
+  const {email} = (await signUp(stack, 'Guest')).user;
+  await team.owner.call('sendInvite', {workspaceId: team.workspaceId, email});
+  await page.goto(`invite?code=${await mailedCode(stack, email)}`);
+  await button(page, 'Sign in to join').click();
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await page.waitForURL(/calendar/);
+  await page.goBack();
+  await expect(page).toHaveURL(/calendar$/);
+  await expect(page.getByText('No posts scheduled')).toBeVisible();
+});
+
 test('an invite opened under another address carries on through signing in again', async ({
   page,
   stack,
