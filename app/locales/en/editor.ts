@@ -11,6 +11,7 @@ export const editor = {
   accounts: {
     label: 'Accounts',
     single: 'Account',
+    tally: '{{count}} of {{total}}',
     missing: 'Choose at least one account',
     notLoaded: 'The accounts have not loaded yet. You can start writing.',
     none: 'Connect an account before you save a post.',

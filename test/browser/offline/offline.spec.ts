@@ -183,6 +183,11 @@ test('a Library that was never opened has its pictures offline', async ({
     'naturalWidth',
     400,
   );
+  await tiles(page).click();
+  await expect(page.getByRole('dialog').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    400,
+  );
 });
 
 test('on a weak signal the app opens, and a missing picture comes with the connection', async ({

@@ -1,6 +1,6 @@
 import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   selectAccounts,
@@ -10,6 +10,9 @@ import {
 import {useAppSelector} from '../../../lib/store/hooks';
 import {AccountChips} from '../../shared';
 import {Banner, Section, Text} from '../../ui';
+
+/** More than these would push the post itself off a phone's screen, so they scroll in one row. */
+const mostWrapped = 6;
 
 interface AccountsFieldProps {
   accountIds: string[];
@@ -30,6 +33,12 @@ export function AccountsField({
   const accounts = useAppSelector(selectAccounts);
   const hasLoaded = useAppSelector(selectHasLoadedAccounts);
   const isOwner = useAppSelector(selectIsOwner);
+  const [openedWith] = useState(accountIds);
+  const isFew = accounts.length <= mostWrapped;
+  const chosenFirst = [
+    ...accounts.filter(({id}) => openedWith.includes(id)),
+    ...accounts.filter(({id}) => !openedWith.includes(id)),
+  ];
   const toggled = (id: string): string[] =>
     accountIds.includes(id)
       ? accountIds.filter(other => other !== id)
@@ -38,13 +47,21 @@ export function AccountsField({
   return (
     <Section
       label={t(multiple ? 'editor.accounts.label' : 'editor.accounts.single')}
+      aside={
+        isFew
+          ? undefined
+          : t('editor.accounts.tally', {
+              count: accountIds.length,
+              total: accounts.length,
+            })
+      }
       error={error}>
       {accounts.length > 0 && (
         <AccountChips
-          accounts={accounts}
+          accounts={isFew ? accounts : chosenFirst}
           selectedIds={accountIds}
           multiple={multiple}
-          wrap
+          wrap={isFew}
           onPress={id => onChange(multiple ? toggled(id) : [id])}
         />
       )}

@@ -40,8 +40,13 @@ export function LinkDialog({
       onClose={onClose}
       actions={
         <>
-          <Button variant="secondary" label={cancelLabel} onPress={onClose} />
-          <Button label={confirmLabel} onPress={confirm} />
+          <Button
+            grow
+            variant="secondary"
+            label={cancelLabel}
+            onPress={onClose}
+          />
+          <Button grow label={confirmLabel} onPress={confirm} />
         </>
       }>
       <Field

@@ -57,6 +57,7 @@ export function ToPostFooter({
           onClose={closeChoice}
           actions={
             <Button
+              grow
               variant="secondary"
               label={t('common.cancel')}
               onPress={closeChoice}

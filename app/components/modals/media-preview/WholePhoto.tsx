@@ -1,6 +1,7 @@
 import type {MediaItem} from '@ninefold/core';
 import type {ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
+import {Thumbnail} from '../../shared';
 
 interface WholePhotoProps {
   photo: MediaItem;
@@ -10,18 +11,19 @@ interface WholePhotoProps {
 export function WholePhoto({photo}: WholePhotoProps): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>
-      {[photo.thumbUrl, photo.url].map(uri => (
+      <Thumbnail uri={photo.thumbUrl} style={styles.thumbnail}>
         <Image
-          key={uri}
-          source={{uri}}
+          key={photo.url}
+          source={{uri: photo.url}}
           resizeMode="cover"
           style={StyleSheet.absoluteFill}
         />
-      ))}
+      </Thumbnail>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   inert: {pointerEvents: 'none'},
+  thumbnail: {flex: 1, borderRadius: 0},
 });

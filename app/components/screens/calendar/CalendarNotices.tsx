@@ -2,7 +2,7 @@ import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangl
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Loading} from '../../../lib/services/useLoad';
-import {selectIsOnline} from '../../../lib/store/connection';
+import {selectHasNetwork} from '../../../lib/store/connection';
 import {useAppSelector} from '../../../lib/store/hooks';
 import {WaitingStrip} from '../../modals/manual-post/WaitingStrip';
 import {OfflineStrip, SyncNotices} from '../../shared';
@@ -15,11 +15,11 @@ export function CalendarNotices({
   reload,
 }: CalendarNoticesProps): ReactElement {
   const {t} = useTranslation();
-  const isOnline = useAppSelector(selectIsOnline);
+  const hasNetwork = useAppSelector(selectHasNetwork);
   return (
     <>
       <WaitingStrip />
-      {error && (isOnline || error.code === 'timeout') ? (
+      {error && hasNetwork ? (
         <Banner
           flush
           tone="danger"

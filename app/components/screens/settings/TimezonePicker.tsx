@@ -11,6 +11,7 @@ import {colors, space} from '../../../styles/theme';
 import {
   Divider,
   EmptyState,
+  Icon,
   ModalFrame,
   Row,
   SearchField,
@@ -48,12 +49,14 @@ export function TimezonePicker({
       <Row
         title={city}
         subtitle={region}
-        icon={id === value ? faCheck : undefined}
         color={id === value ? 'action' : undefined}
         trailing={
-          <Text color="quiet">
-            {createTimeFormat(id, clock.uses24Hours()).time(fromNow())}
-          </Text>
+          <>
+            {id === value && <Icon icon={faCheck} color="action" />}
+            <Text color="quiet">
+              {createTimeFormat(id, clock.uses24Hours()).time(fromNow())}
+            </Text>
+          </>
         }
         onPress={() => (id === value ? onClose() : onChoose(id))}
       />

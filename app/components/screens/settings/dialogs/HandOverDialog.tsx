@@ -1,8 +1,7 @@
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
-import {faCircle} from '@fortawesome/free-solid-svg-icons/faCircle';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Membership} from '@ninefold/core';
 import {selectMembers, workspaceSaved} from '../../../../lib/store/directory';
 import {
@@ -10,9 +9,12 @@ import {
   useAppSelector,
   useWorkspace,
 } from '../../../../lib/store/hooks';
+import {colors, radius} from '../../../../styles/theme';
 import {FormDialog, useForm} from '../../../forms';
 import {Icon, Row, useToast} from '../../../ui';
 import type {SettingDialogProps} from './dialogProps';
+
+const markSize = 22;
 
 export function HandOverDialog({onClose}: SettingDialogProps): ReactElement {
   const {t} = useTranslation();
@@ -56,11 +58,11 @@ export function HandOverDialog({onClose}: SettingDialogProps): ReactElement {
               title={member.displayName}
               subtitle={member.email}
               leading={
-                <Icon
-                  size={22}
-                  icon={isChosen ? faCircleCheck : faCircle}
-                  color={isChosen ? 'action' : 'outline'}
-                />
+                isChosen ? (
+                  <Icon size={markSize} icon={faCircleCheck} color="action" />
+                ) : (
+                  <View style={styles.ring} />
+                )
               }
               trailing={null}
               onPress={() => setHeir(member)}
@@ -71,3 +73,13 @@ export function HandOverDialog({onClose}: SettingDialogProps): ReactElement {
     </FormDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  ring: {
+    width: markSize,
+    height: markSize,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.quiet,
+  },
+});
