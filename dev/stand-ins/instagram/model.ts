@@ -20,6 +20,7 @@ export type InstagramCall =
   | 'quota'
   | 'create'
   | 'process'
+  | 'attachCaption'
   | 'status'
   | 'publish'
   | 'list'

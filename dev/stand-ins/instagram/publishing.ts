@@ -42,16 +42,17 @@ function publish(instagram: Instagram, incoming: Incoming): Answer {
   }
   const id = registry.nextId();
   const {caption, slides} = container;
+  const losesCaption = faults.next('attachCaption', account.externalId);
   account.posts.push({
     id,
-    caption,
+    caption: losesCaption ? '' : caption,
     slides,
     receivedAt: incoming.receivedAt,
     listedAt: faults.listedAt(),
   });
   container.postId = id;
   container.admitsPublished = !incoming.answeredWithError;
-  return {body: {id}};
+  return {body: {id, config_issue: losesCaption && 'CAPTION_NOT_ATTACHED'}};
 }
 
 export function addPublishingRoutes(instagram: Instagram): void {

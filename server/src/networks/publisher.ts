@@ -1,4 +1,4 @@
-import type {NetworkResult} from './result';
+import type {Fault, NetworkResult} from './result';
 
 export interface AccountAccess {
   externalId: string;
@@ -32,6 +32,8 @@ export interface LivePost {
   externalPostId: string;
   /** Null where it takes another call: see `permalink`. */
   permalink: string | null;
+  /** What the network says that it left out. */
+  flaw?: Pick<Fault, 'code' | 'message'>;
 }
 
 export interface Sighting {

@@ -89,7 +89,7 @@ function faultWithoutReply(
     const silence: Fault = {
       action: 'retry',
       code: 'no_answer',
-      message: `${network} did not answer. Try again in a few minutes.`,
+      message: `${network} did not answer.`,
     };
     return deadline ? inDoubt(silence) : silence;
   }
@@ -103,7 +103,7 @@ function faultWithoutReply(
     : {
         action: 'retry',
         code: 'unreachable',
-        message: `${network} could not be reached. Try again in a few minutes.`,
+        message: `${network} could not be reached.`,
       };
 }
 

@@ -17,6 +17,9 @@ function headline({status, errorCode}: PostRow, handle: string): string {
   if (errorCode === UNCONFIRMED) {
     return `Check whether a post is live on @${handle}`;
   }
+  if (status === 'published') {
+    return `A post to @${handle} is live, but incomplete`;
+  }
   return status === 'failed'
     ? `A post to @${handle} failed`
     : `A post to @${handle} may not go out`;
@@ -70,6 +73,7 @@ export function reportTrouble(
     .filter(
       ({kind, post}) =>
         kind === 'failed' ||
+        (kind === 'published' && post.errorCode !== null) ||
         (kind === 'warned' && post.errorCode !== NEEDS_RECONNECTING),
     )
     .map(({post: {id, status}}) => ({payload: {id, status}}));

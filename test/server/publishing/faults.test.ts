@@ -15,6 +15,7 @@ const stack = stackForFile({
     earlyRetryMs: [20, 20, 20],
     lookAgainMs: [30, 30, 30],
     sweepMs: 100,
+    jobPollMs: 50,
   },
 });
 
@@ -50,7 +51,11 @@ describe.concurrent('clear faults', () => {
     await eventually(() => {
       for (const {user} of [author, team.owner]) {
         expect(stack.mail.received(user.email)).toMatchObject([
-          {text: expect.stringContaining('Instagram is having trouble')},
+          {
+            text: expect.stringMatching(
+              /Instagram is having trouble.*new\stime/s,
+            ),
+          },
         ]);
       }
     });
@@ -86,6 +91,23 @@ describe.concurrent('clear faults', () => {
     expect((await team.history(post)).filter(({message}) => message)).toEqual(
       [],
     );
+  });
+
+  test('a post that Instagram publishes without its caption says so, to the Owner too', async () => {
+    const team = await publishingTeam(stack);
+    team.failNext({call: 'attachCaption'});
+
+    await team.reaches(await team.postNow(), {
+      status: 'published',
+      permalink: expect.any(String),
+      errorMessage: expect.stringContaining('without its caption'),
+    });
+    await eventually(() =>
+      expect(stack.mail.received(team.owner.user.email)).toMatchObject([
+        {subject: expect.stringContaining('live, but incomplete')},
+      ]),
+    );
+    expect(team.liveCaptions()).toEqual(['']);
   });
 
   test('one failed question about the processing costs no attempt', async () => {

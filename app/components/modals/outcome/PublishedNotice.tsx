@@ -11,15 +11,18 @@ export function PublishedNotice({post, account}: NoticeProps): ReactElement {
   const {t} = useTranslation();
   const format = useTimeFormat();
   const network = networkLimits[account.network].name;
-  const {permalink, publishedAt, updatedAt} = post;
+  const {errorMessage, permalink, publishedAt, updatedAt} = post;
   return (
     <Banner
-      tone="success"
+      tone={errorMessage ? 'warning' : 'success'}
       icon={faCircleCheck}
       title={t('outcome.published.title', {network})}
-      message={t('outcome.published.since', {
-        time: format.dayAndTime(publishedAt ?? updatedAt),
-      })}
+      message={
+        errorMessage ??
+        t('outcome.published.since', {
+          time: format.dayAndTime(publishedAt ?? updatedAt),
+        })
+      }
       action={
         permalink
           ? {

@@ -45,11 +45,13 @@ function refusalFor(
             `This token reaches no ${name} account with that id. Check that the two belong together`,
           );
     default:
-      return new ApiError(
-        action === 'fail' ? 409 : 502,
-        'networkFault',
-        message,
-      );
+      return action === 'fail'
+        ? new ApiError(409, 'networkFault', message)
+        : new ApiError(
+            502,
+            'networkFault',
+            `${message} Try again in a few minutes`,
+          );
   }
 }
 

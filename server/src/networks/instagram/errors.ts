@@ -30,7 +30,7 @@ export const CONTAINER_LOST: Fault = {
   action: 'retry',
   prepareAgain: true,
   code: 'container_lost',
-  message: 'Instagram lost the media before publishing it. Try again.',
+  message: 'Instagram lost the media before publishing it.',
 };
 
 const SERVER_FAULT: Row = {
@@ -39,7 +39,7 @@ const SERVER_FAULT: Row = {
   unclear: true,
   action: 'retry',
   code: 'server_fault',
-  message: 'Instagram is having trouble. Try again in a few minutes.',
+  message: 'Instagram is having trouble.',
 };
 
 const TABLE: Row[] = [
@@ -97,7 +97,7 @@ const TABLE: Row[] = [
     action: 'retry',
     prepareAgainIfRepeated: true,
     code: 'container_missing',
-    message: 'Instagram could not find the media it was given. Try again.',
+    message: 'Instagram could not find the media it was given.',
   },
   {subcodes: [2207032], unclear: true, ...CONTAINER_LOST},
   {
@@ -206,7 +206,7 @@ function rowFor({
       action: code === 100 ? 'fail' : 'retry',
       code: 'refused',
       // Instagram's `message` is left out, as it can quote the token.
-      message: `Instagram refused this (error ${subcode || code}). ${advice ?? 'Try again, or post by hand.'}`,
+      message: `Instagram refused this (error ${subcode || code}). ${advice ?? 'If it keeps failing, post by hand.'}`,
     }
   );
 }
@@ -239,7 +239,7 @@ export function containerFault(status = ''): Fault {
     : {
         ...CONTAINER_LOST,
         message:
-          'Instagram could not process the media. Try again, or post by hand.',
+          'Instagram could not process the media. If it keeps failing, post by hand.',
       };
   return {...toFault(row, false), prepareAgain: true};
 }

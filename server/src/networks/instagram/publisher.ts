@@ -6,6 +6,14 @@ import {readReadyNotes} from './containers';
 import {idSchema, type Graph} from './graph';
 import {prepare} from './prepare';
 
+const CAPTION_MISSING = {
+  code: 'caption_missing',
+  message:
+    'Instagram published this post without its caption. Add the caption in the Instagram app.',
+};
+
+// The shape of `config_issue` is barely documented, so any is accepted.
+const publishedSchema = idSchema.extend({config_issue: z.unknown().optional()});
 const permalinkSchema = z.object({permalink: z.string()});
 
 export function instagramPublisher(graph: Graph): NetworkPublisher {
@@ -19,12 +27,15 @@ export function instagramPublisher(graph: Graph): NetworkPublisher {
         access,
         'media_publish',
         fields,
-        idSchema,
+        publishedSchema,
         deadline,
       );
-      return mapResult(published, ({id}) => ({
+      return mapResult(published, ({id, config_issue: issue = ''}) => ({
         externalPostId: id,
         permalink: null,
+        ...(JSON.stringify(issue).includes('CAPTION_NOT_ATTACHED') && {
+          flaw: CAPTION_MISSING,
+        }),
       }));
     },
 

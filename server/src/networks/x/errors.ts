@@ -24,7 +24,7 @@ const TOKEN_REFUSED: Fault = {
 const SERVER_FAULT: Fault = {
   action: 'retry',
   code: 'server_fault',
-  message: 'X is having trouble. Try again in a few minutes.',
+  message: 'X is having trouble.',
 };
 
 const APP_REFUSED: Fault = {
@@ -44,7 +44,7 @@ const TABLE: Row[] = [
     prepareAgain: true,
     onlyOnce: true,
     code: 'media_lost',
-    message: 'X lost the photos before publishing them. Try again.',
+    message: 'X lost the photos before publishing them.',
   },
   {status: 401, body: /unauthorized_client|invalid_client/, ...APP_REFUSED},
   {status: 401, ...TOKEN_REFUSED},

@@ -51,9 +51,12 @@ export function afterFault(
     const end = endOfWait(post, fault, moment);
     return {...againAt(end), turnAt: null, event: 'waiting'};
   }
-  const pauseMs = moment.timing.retryMs[post.faults.length];
-  if (pauseMs === undefined || isPermanent(post, fault)) {
+  if (isPermanent(post, fault)) {
     return failed(fault);
+  }
+  const pauseMs = moment.timing.retryMs[post.faults.length];
+  if (pauseMs === undefined) {
+    return failed(reasons.outOfAttempts(fault));
   }
   const triedAt = post.sentAt ? Date.parse(post.sentAt) : moment.now;
   return {

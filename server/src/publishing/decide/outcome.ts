@@ -47,6 +47,10 @@ export const reasons = {
     message:
       'Publishing was stopped. Schedule the post again when it is ready.',
   },
+  outOfAttempts: ({code, message}: Reason): Reason => ({
+    code,
+    message: `${message} That was the last attempt, so give the post a new time.`,
+  }),
   missed: ({missedAfterMs}: Timing): Reason => ({
     code: 'missed',
     message: `This post could not go out within ${Math.ceil(missedAfterMs / HOUR_MS)} hours of its time. Give it a new one.`,
@@ -86,8 +90,9 @@ export function published(
 ): Outcome {
   const needsLink = live !== null && live.permalink === null;
   return {
-    ...live,
-    ...showing(null),
+    externalPostId: live?.externalPostId ?? null,
+    permalink: live?.permalink ?? null,
+    ...showing(live?.flaw ?? null),
     status: 'published',
     event: 'published',
     publishedAt: post.sentAt ?? post.doubt?.since ?? at(now),
