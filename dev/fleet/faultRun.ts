@@ -2,9 +2,8 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {MINUTE_MS, type PostFormat} from '@ninefold/core';
 import {posts} from '../../server/src/db/schema/posts';
 import {isInLine} from '../../server/src/db/schema/publishingColumns';
-import type {Stack} from '../scratchStack';
 import {judgePosts, type Verdict} from './judgePosts';
-import {seedInBulk} from './seedInBulk';
+import {seedInBulk, type Seeder} from './seedInBulk';
 import {startCopy, type Copy} from './startCopy';
 import {startRelay} from './startRelay';
 import {startWithoutWorker} from './startWithoutWorker';
@@ -57,10 +56,9 @@ const instagramFormats: PostFormat[] = [
 const xFormats: PostFormat[] = ['text', 'single', 'carousel'];
 
 async function schedulePosts(
-  stack: Stack,
+  seeder: Seeder,
   {postCount, durationMs}: FaultRun,
 ): Promise<void> {
-  const seeder = await seedInBulk(stack);
   const accountCount = postCount / (instagramFormats.length + xFormats.length);
   const plan = (accountIds: string[], formats: PostFormat[]) =>
     accountIds.flatMap((accountId, row) =>
@@ -150,8 +148,12 @@ export async function runWithFaults(run: FaultRun): Promise<Verdict & Blows> {
   }
 
   try {
-    const [first, second] = await Promise.all([addCopy(), addCopy()]);
-    await schedulePosts(stack, run);
+    const [first, second, seeder] = await Promise.all([
+      addCopy(),
+      addCopy(),
+      seedInBulk(stack),
+    ]);
+    await schedulePosts(seeder, run);
     const until = Date.now() + run.durationMs;
     await Promise.all([
       strike(first, true, until),

@@ -19,7 +19,10 @@ import {createTeam, type Person, type Team} from '../../support/team';
 import {faultOf, valueOf} from '../networks/support';
 import {accountsOf, connect, ticketFor} from './support';
 
-const stack = stackForFile({instagram: {login: 'instagram'}});
+const stack = stackForFile({
+  instagram: {login: 'instagram'},
+  worker: {jobPollMs: 50, sweepMs: 100},
+});
 
 const rowOf = async ({id}: {id: string}) =>
   (await findAccount(stack.services.db, id))!;

@@ -50,8 +50,10 @@ async function startSlowJob(
 }
 
 test('killed after the network accepted a post: another copy finds it, and frees its jobs', async () => {
-  const doomed = await startProcess(worker);
-  const team = await publishingTeam(stack);
+  const [doomed, team] = await Promise.all([
+    startProcess(worker),
+    publishingTeam(stack),
+  ]);
   const jobRuns = await startSlowJob(team, {error: 'silence'});
   team.failNext({call: 'publish', error: 'silence', yetDone: true});
   const post = await team.postNow();
@@ -69,8 +71,10 @@ test('killed after the network accepted a post: another copy finds it, and frees
 });
 
 test('SIGTERM finishes the call in flight and records it', async () => {
-  const copy = await startProcess();
-  const team = await publishingTeam(stack);
+  const [copy, team] = await Promise.all([
+    startProcess(),
+    publishingTeam(stack),
+  ]);
   team.failNext({call: 'publish', delayMs: 800});
   const post = await team.postNow();
   await eventually(() => expect(team.live()).toHaveLength(1));
@@ -106,8 +110,10 @@ test('a call that outlasts the lease stays with its copy, and delays no other ac
 test('a PostgreSQL restart in the middle of a call is survived', async () => {
   const relay = await startRelay(stack.env.DATABASE_URL!);
   onTestFinished(relay.close);
-  const copy = await startProcess(worker, {DATABASE_URL: relay.url});
-  const team = await publishingTeam(stack);
+  const [copy, team] = await Promise.all([
+    startProcess(worker, {DATABASE_URL: relay.url}),
+    publishingTeam(stack),
+  ]);
   team.failNext({call: 'publish', delayMs: 300});
   const jobInFlight = await startSlowJob(team, {delayMs: 900});
   const inFlight = await team.postNow();

@@ -7,7 +7,7 @@ import {stackForFile} from '../../support/stackForFile';
 import {eventually, publishingTeam} from './support';
 
 const stack = stackForFile({
-  worker: {processingPollMs: 50, sweepMs: 200},
+  worker: {processingPollMs: 50, sweepMs: 200, jobPollMs: 50},
 });
 
 describe.concurrent('going out', () => {
