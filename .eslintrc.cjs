@@ -39,11 +39,19 @@ module.exports = {
   parserOptions: {
     babelOptions: {configFile: require.resolve('./app/babel.config.js')},
   },
-  ignorePatterns: ['dist', '.data', 'app/android', 'app/ios', 'test-results'],
+  ignorePatterns: [
+    '!.ci',
+    'dist',
+    '.data',
+    'app/android',
+    'app/ios',
+    'test-results',
+  ],
   rules: {
     'no-void': ['error', {allowAsStatement: true}],
   },
   overrides: [
+    {files: ['*.cjs', '*.mts'], parser: '@typescript-eslint/parser'},
     {
       files: ['{app,core,server,dev,bench}/**/*.{ts,tsx}'],
       rules: {
