@@ -12,6 +12,8 @@ export type Database = NodePgDatabase & {$client: pg.Pool};
 /** The database or a transaction on it. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
+const naming = {casing: 'snake_case'} as const;
+
 export function openDatabase(
   url: string,
   poolSize: number,
@@ -28,7 +30,16 @@ export function openDatabase(
     client.on('error', err => log.warn({err}, 'A database connection dropped')),
   );
   pool.on('error', () => log.debug('The pool let go of a dropped connection'));
-  return drizzle(pool, {casing: 'snake_case'});
+  return drizzle(pool, naming);
+}
+
+// Kept, because Drizzle works out the column names afresh for each instance.
+const byConnection = new WeakMap<pg.PoolClient, Queryable>();
+
+export function onConnection(client: pg.PoolClient): Queryable {
+  const db = byConnection.get(client) ?? drizzle(client, naming);
+  byConnection.set(client, db);
+  return db;
 }
 
 /** The row that a statement is certain to return. */

@@ -1,6 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {drizzle} from 'drizzle-orm/node-postgres';
-import {openDatabase, type Queryable} from '../db/database';
+import {onConnection, openDatabase, type Queryable} from '../db/database';
 import type {Services} from '../services';
 
 type Runner = <Result>(
@@ -35,8 +34,7 @@ export function openWorkerDatabase(
       );
     });
     try {
-      const db = drizzle(client, {casing: 'snake_case'});
-      const result = await Promise.race([work(db), silence]);
+      const result = await Promise.race([work(onConnection(client)), silence]);
       client.release();
       return result;
     } catch (error) {

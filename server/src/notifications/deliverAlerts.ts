@@ -1,4 +1,5 @@
 import {fromNow, SECOND_MS} from '@ninefold/core';
+import {transact} from '../db/transact';
 import {addJobs} from '../jobs/queue';
 import type {Task} from '../jobs/task';
 import type {Services} from '../services';
@@ -67,7 +68,7 @@ export const deliverAlerts: Task<{alerts: Alert[]; retries: number}> = {
     if (toMail.length === 0 && toRetry.length === 0) {
       return;
     }
-    await db.transaction(async tx => {
+    await transact(db, async tx => {
       await mailAlerts(tx, settings.PUBLIC_URL, toMail);
       const pause = RETRY_PAUSES_S[retries];
       if (pause && toRetry.length > 0) {

@@ -8,6 +8,7 @@ import type {Queryable} from '../db/database';
 import {accounts} from '../db/schema/accounts';
 import {workspaces} from '../db/schema/people';
 import {posts, type PostRow} from '../db/schema/posts';
+import {transact} from '../db/transact';
 import {addJobs} from '../jobs/queue';
 import type {Task} from '../jobs/task';
 import {alertUsers, sendAlerts} from '../notifications/alertUsers';
@@ -53,7 +54,7 @@ export const tellOfTrouble: Task<Pick<PostRow, 'id' | 'status'>> = {
       postId,
     };
     const people = [...new Set([ownerId, post.authorId])];
-    await db.transaction(tx =>
+    await transact(db, tx =>
       // An expired account sends one push of its own, however many posts it fails.
       post.errorCode === NEEDS_RECONNECTING
         ? sendAlerts(

@@ -5,6 +5,8 @@ import {startRelay} from '../../../dev/fleet/startRelay';
 import {startWithoutWorker} from '../../../dev/fleet/startWithoutWorker';
 import {freePort} from '../../../dev/freePort';
 import type {Stack} from '../../../dev/scratchStack';
+import {openDatabase} from '../../../server/src/db/database';
+import {transact} from '../../../server/src/db/transact';
 import {queueMail} from '../../../server/src/mail/queueMail';
 import {readSettings} from '../../../server/src/settings';
 import {startServer} from '../../../server/src/startServer';
@@ -139,6 +141,21 @@ test('a PostgreSQL restart in the middle of a call is survived', async () => {
     expect(stack.mail.received(to)).toHaveLength(1);
     expect(await isHealthy(copy)).toBe(true);
   });
+});
+
+test('a connection that breaks as a transaction begins is not lost to the pool', async () => {
+  const relay = await startRelay(stack.env.DATABASE_URL!);
+  onTestFinished(relay.close);
+  const db = openDatabase(relay.url, 1, stack.services.log);
+  const ask = () => transact(db, tx => tx.execute(sql`select 1`));
+  await ask();
+
+  relay.cut();
+  await expect(ask()).rejects.toThrow('begin');
+  relay.restore();
+  expect(db.$client.totalCount).toBe(0);
+  expect(await ask()).toMatchObject({rowCount: 1});
+  await db.$client.end();
 });
 
 test('a worker that stalls while the API answers fails /healthz, then resumes by itself', async () => {

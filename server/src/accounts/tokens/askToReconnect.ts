@@ -2,6 +2,7 @@ import {eq} from 'drizzle-orm';
 import {expiresSoon, networkLimits} from '@ninefold/core';
 import {accounts, type AccountRow} from '../../db/schema/accounts';
 import {workspaces} from '../../db/schema/people';
+import {transact} from '../../db/transact';
 import type {Task} from '../../jobs/task';
 import {alertUsers} from '../../notifications/alertUsers';
 
@@ -45,7 +46,7 @@ export const askToReconnect: Task<{accountId: string}> = {
       return;
     }
     const {account, workspace} = found;
-    await db.transaction(tx =>
+    await transact(db, tx =>
       alertUsers(
         tx,
         [workspace.ownerId, ...account.approverIds],

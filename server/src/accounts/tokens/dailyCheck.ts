@@ -1,6 +1,7 @@
 import {and, eq, isNotNull, sql} from 'drizzle-orm';
 import {DAY_MS, expiresSoon, fromNow} from '@ninefold/core';
 import {accounts, type AccountRow} from '../../db/schema/accounts';
+import {transact} from '../../db/transact';
 import {addJobs} from '../../jobs/queue';
 import type {Task} from '../../jobs/task';
 import type {Services} from '../../services';
@@ -37,7 +38,7 @@ async function warnOfExpiry({db}: Services, accountId: string): Promise<void> {
   if (!account || !expiresSoon(account)) {
     return;
   }
-  await db.transaction(async tx => {
+  await transact(db, async tx => {
     const {rowCount} = await tx
       .update(accounts)
       .set({warnedOfExpiry: account.tokenExpiresAt})
@@ -67,7 +68,7 @@ export const checkAccount: Task<{accountId: string}> = {
       networks[account.network].profile,
     );
     if (!profile.ok && profile.fault.action === 'reconnect') {
-      await db.transaction(tx => expireAccount(tx, account));
+      await transact(db, tx => expireAccount(tx, account));
       return;
     }
     await renewEarly(services, account);
