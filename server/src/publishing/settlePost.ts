@@ -66,7 +66,8 @@ export async function tryPostAgain(
 ): Promise<PostRow> {
   const post = await lockUnconfirmed(tx, workspaceId, postId);
   const surroundingsOf = await readSurroundings(tx, workspaceId, [post]);
-  const released = {...post, errorCode: null};
+  // As if still scheduled, so that a token that has died meanwhile does not make it Notify.
+  const released = {...post, status: 'scheduled' as const};
   return savePost(
     tx,
     userId,

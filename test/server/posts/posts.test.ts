@@ -1,6 +1,7 @@
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {LIVE_SIGNED_OUT_CODE, type PostStatus} from '@ninefold/core';
+import {accounts} from '../../../server/src/db/schema/accounts';
 import {posts} from '../../../server/src/db/schema/posts';
 import {listen} from '../../../dev/listen';
 import {stackForFile} from '../../support/stackForFile';
@@ -27,6 +28,29 @@ test('a post in publishing can be neither edited, sent nor deleted', async () =>
       code: 'publishing',
     });
   }
+});
+
+test('Try again on an account that has expired stays Auto, and asks to reconnect', async () => {
+  const team = await createTeam(stack);
+  const account = await team.addBusiness();
+  const post = await team.addPost(account);
+  const {db} = stack.services;
+  await db
+    .update(posts)
+    .set({status: 'failed', errorCode: 'unconfirmed'})
+    .where(eq(posts.id, post.id));
+  await db
+    .update(accounts)
+    .set({tokenStatus: 'expired'})
+    .where(eq(accounts.id, account.id));
+  await team.owner.call('tryPostAgain', {postId: post.id});
+  await expect
+    .poll(() => team.read(post))
+    .toMatchObject({
+      publishMode: 'auto',
+      status: 'failed',
+      errorMessage: 'Account needs reconnecting',
+    });
 });
 
 test('twenty requests with one key, all at once, make one post', async () => {
