@@ -23,7 +23,7 @@ export function Toast({message, action, onDismiss}: ToastProps): ReactElement {
     <View
       style={[
         styles.place,
-        {bottom: insets.bottom + (wide ? space.xl : barClearance)},
+        {bottom: insets.bottom + barClearance + (wide ? space.xl : 0)},
       ]}>
       <View role="status" style={styles.toast}>
         <View style={styles.message}>
