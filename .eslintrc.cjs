@@ -92,6 +92,19 @@ module.exports = {
         ],
       },
     },
+    {
+      files: ['server/**'],
+      excludedFiles: ['server/src/db/transact.ts'],
+      rules: {
+        'no-restricted-properties': [
+          'error',
+          {
+            property: 'transaction',
+            message: 'Use transact(), which always frees its connection.',
+          },
+        ],
+      },
+    },
     layer(['core/**'], ['**/app/**', '**/server/**', 'node:*', 'react*']),
     layer(['app/**'], ['**/server/**']),
     layer(['app/lib/**'], ['**/server/**', '**/components/**']),
