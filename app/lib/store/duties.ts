@@ -1,6 +1,5 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {
-  compareSlots,
   mayHandPost,
   needsPerson,
   reminderFor,
@@ -10,7 +9,7 @@ import {
   type Workspace,
 } from '@ninefold/core';
 import {selectWorkspaces} from './directory';
-import {selectPostsById, type ShownPost} from './shownPosts';
+import {selectEveryPost, type ShownPost} from './shownPosts';
 import type {RootState} from './store';
 
 /** A post, due or still to come, that this user may post by hand. */
@@ -44,28 +43,34 @@ export const selectIsApprover = (state: RootState): boolean =>
     approverIds.includes(selectUserId(state)),
   );
 
-// A change to one post must not word a thousand reminders again.
-const reminderOf = weakMapMemoize(reminderFor);
+type DutyOf = (post: ShownPost) => Duty | null;
+
+// Remembers each post's answer, as a change to one must not word a thousand reminders again.
+const selectDutyOf = createSelector(
+  [selectEveryAccount, selectWorkspaces, selectUserId],
+  (accounts, workspaces, userId): DutyOf =>
+    weakMapMemoize((post: ShownPost) => {
+      const account = accounts.find(({id}) => id === post.accountId);
+      const at = post.snoozedUntil ?? post.scheduledAt;
+      const member = memberOf(workspaces, post.workspaceId, userId);
+      if (!account || !at || !mayHandPost(account, member)) {
+        return null;
+      }
+      return {
+        post,
+        account,
+        isApprover: account.approverIds.includes(userId),
+        reminder: reminderFor(post, account, at),
+      };
+    }),
+);
 
 /** In all of the user's workspaces, soonest first. */
 export const selectDuties = createSelector(
-  [selectPostsById, selectEveryAccount, selectWorkspaces, selectUserId],
-  (posts, accounts, workspaces, userId): Duty[] =>
-    Object.values(posts)
+  [selectEveryPost, selectDutyOf],
+  (posts, dutyOf): Duty[] =>
+    posts
       .filter(needsPerson)
-      .sort(compareSlots)
-      .flatMap(post => {
-        const account = accounts.find(({id}) => id === post.accountId);
-        const at = post.snoozedUntil ?? post.scheduledAt;
-        const member = memberOf(workspaces, post.workspaceId, userId);
-        if (!account || !at || !mayHandPost(account, member)) {
-          return [];
-        }
-        return {
-          post,
-          account,
-          isApprover: account.approverIds.includes(userId),
-          reminder: reminderOf(post, account, at),
-        };
-      }),
+      .map(post => dutyOf(post))
+      .filter(duty => duty !== null),
 );

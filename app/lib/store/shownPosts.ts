@@ -37,8 +37,7 @@ function layOver(
   }
 }
 
-/** The posts of all the user's workspaces. */
-export const selectPostsById = createSelector(
+const selectPostsById = createSelector(
   [(state: RootState) => state.posts.byId, selectOutbox],
   (byId, entries): ById<ShownPost> => {
     const shown = {...byId};
@@ -52,11 +51,15 @@ export const selectPost = (
   postId: string,
 ): ShownPost | undefined => selectPostsById(state)[postId];
 
-/** The posts of the workspace in use, in the order in which they go out. */
+/** The posts of all the user's workspaces, in the order in which they go out. */
+export const selectEveryPost = createSelector(
+  [selectPostsById],
+  (byId): ShownPost[] => Object.values(byId).sort(compareSlots),
+);
+
+/** Those of the workspace in use. */
 export const selectPosts = createSelector(
-  [selectPostsById, (state: RootState) => state.session.workspaceId],
-  (byId, workspaceId): ShownPost[] =>
-    Object.values(byId)
-      .filter(post => post.workspaceId === workspaceId)
-      .sort(compareSlots),
+  [selectEveryPost, (state: RootState) => state.session.workspaceId],
+  (posts, workspaceId): ShownPost[] =>
+    posts.filter(post => post.workspaceId === workspaceId),
 );

@@ -1,6 +1,6 @@
 import {checkMove, type DraftSlot, type Move, type Post} from '@ninefold/core';
 import {asApiError} from '../../api/failures';
-import {selectPostsById} from '../../store/shownPosts';
+import {selectEveryPost} from '../../store/shownPosts';
 import type {Outcome} from '../outbox/outbox';
 import type {Runtime} from '../runtime';
 
@@ -12,7 +12,7 @@ export async function sendMove(
   const {kind, ...input} = move;
   try {
     const steps = checkMove(
-      Object.values(selectPostsById(store.getState())),
+      selectEveryPost(store.getState()),
       move,
       Date.now(),
     );

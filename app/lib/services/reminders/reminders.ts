@@ -1,4 +1,4 @@
-import {isAnyOf, weakMapMemoize} from '@reduxjs/toolkit';
+import {isAnyOf} from '@reduxjs/toolkit';
 import {fromNow, notificationIdOf, type PushMessage} from '@ninefold/core';
 import {i18n} from '../../../locales';
 import {liveEventHeard} from '../../store/connection';
@@ -26,11 +26,13 @@ export interface Reminders {
   sendTest(): Promise<TestResult>;
 }
 
-// Remembered, as every change to any post compares all duties.
-const asText = weakMapMemoize((...facts: unknown[]) => JSON.stringify(facts));
-
 const factsOf = ({reminder, isApprover, post}: Duty): string =>
-  asText(reminder, isApprover, post.mediaIds);
+  JSON.stringify([reminder, isApprover, post.mediaIds]);
+
+function without(duties: Duty[], others: Duty[]): Duty[] {
+  const same = new Set(others);
+  return duties.filter(duty => !same.has(duty));
+}
 
 function notAmong(duties: Duty[], others: Duty[]): string[] {
   const known = new Set(others.map(factsOf));
@@ -77,8 +79,10 @@ export function createReminders(basics: Basics, sync: Sync): Reminders {
   }
 
   async function follow(before: Duty[], after: Duty[]): Promise<void> {
-    const outdatedIds = notAmong(before, after);
-    const newIds = notAmong(after, before);
+    const gone = without(before, after);
+    const come = without(after, before);
+    const outdatedIds = notAmong(gone, come);
+    const newIds = notAmong(come, gone);
     if (outdatedIds.length + newIds.length === 0) {
       return;
     }

@@ -82,9 +82,13 @@ export function createTray({store, platform: {notifications}}: Basics): Tray {
     const mine = selectDuties(store.getState()).filter(
       ({isApprover, post}) => isOn() && isApprover && !post.claimedBy,
     );
+    const owed = mine.filter(duty => isOwed(duty, now));
     // First, since setting ahead cancels an inexact alarm that is running late.
-    if ((await notifications.access()).permission === 'granted') {
-      for (const {reminder} of mine.filter(duty => isOwed(duty, now))) {
+    if (
+      owed.length > 0 &&
+      (await notifications.access()).permission === 'granted'
+    ) {
+      for (const {reminder} of owed) {
         await tell(reminder);
       }
     }
