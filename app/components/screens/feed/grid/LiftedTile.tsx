@@ -1,18 +1,12 @@
-import {faArrowRight} from '@fortawesome/free-solid-svg-icons/faArrowRight';
-import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
-import {lockOf} from '../../../../lib/services/feed/tiles';
-import {radius, shadows, space} from '../../../../styles/theme';
-import {useTimeFormat} from '../../../shared';
-import {Pill} from '../../../ui';
+import {radius, shadows} from '../../../../styles/theme';
 import type {Drag} from '../drag/createDrag';
 import {useDragState} from '../drag/dragState';
 import {COLUMNS} from '../drag/geometry';
 import {glide} from '../drag/motion';
+import {TargetLabel} from './TargetLabel';
 import {TilePicture} from './TilePicture';
-import {shortTime, timeOf} from './tileWords';
 
 interface LiftedTileProps {
   drag: Drag;
@@ -20,8 +14,6 @@ interface LiftedTileProps {
 
 /** Drawn above the list and not in it, so that neither scrolling nor recycling touches it. */
 export function LiftedTile({drag}: LiftedTileProps): ReactElement | null {
-  const {t} = useTranslation();
-  const format = useTimeFormat();
   const {phase, lifted, target} = useDragState(drag.store, state => state);
   const [height] = useState(() => new Animated.Value(0));
   const transform = useMemo(
@@ -53,7 +45,6 @@ export function LiftedTile({drag}: LiftedTileProps): ReactElement | null {
     return null;
   }
   const width = (drag.surface().list?.getWindowSize().width ?? 0) / COLUMNS;
-  const time = target && timeOf(target);
   return (
     <Animated.View
       aria-hidden
@@ -63,21 +54,11 @@ export function LiftedTile({drag}: LiftedTileProps): ReactElement | null {
         <TilePicture tile={lifted} />
       </View>
       {target && (
-        <View style={styles.label}>
-          {lockOf(target, Date.now()) ? (
-            <Pill icon={faLock} tone="overlay" label={t('feed.tile.locked')} />
-          ) : (
-            <Pill
-              icon={faArrowRight}
-              tone="action"
-              label={
-                time
-                  ? shortTime(format, format.today(), time)
-                  : t('common.noDate')
-              }
-            />
-          )}
-        </View>
+        <TargetLabel
+          target={target}
+          position={drag.position}
+          tileWidth={width}
+        />
       )}
     </Animated.View>
   );
@@ -94,12 +75,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   picture: {flex: 1, overflow: 'hidden', borderRadius: radius.control},
-  // At the top, where the hand does not cover it.
-  label: {
-    position: 'absolute',
-    top: space.sm,
-    left: -space.lg,
-    right: -space.lg,
-    alignItems: 'center',
-  },
 });
