@@ -1,6 +1,7 @@
 import {useNavigation, useNavigationState} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
+import {InSightContext} from '../../lib/store/inSight';
 import {ErrorBoundary, ModalRouteContext} from '../ui';
 
 interface ShellProps {
@@ -27,7 +28,9 @@ function TabShell({route, children}: ShellProps): ReactElement {
   );
   return (
     <View role="main" style={[styles.fill, !isCurrent && outOfReach]}>
-      <Guarded>{children}</Guarded>
+      <InSightContext value={isCurrent}>
+        <Guarded>{children}</Guarded>
+      </InSightContext>
     </View>
   );
 }

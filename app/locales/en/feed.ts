@@ -43,6 +43,7 @@ export const feed = {
   locks: moveLockMessages,
   tile: {
     when: '{{day}} · {{time}}',
+    whenStacked: '{{day}}\n{{time}}',
     dueSoon: 'Due soon',
     locked: 'Locked',
     byHand: 'By hand',

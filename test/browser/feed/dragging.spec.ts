@@ -119,6 +119,46 @@ test('a locked tile says why, and it, Escape and a drop outside move nothing', a
   await expectAccessible(page);
 });
 
+test('the new time stays in view when a tile is held past the edge of the grid', async ({
+  page,
+  team,
+  open,
+}) => {
+  const [early, , late] = await plan(team, ['10:00', '11:00', '12:00']);
+  await open('feed');
+  const mouse = mouseOf(page);
+  await lift(page, mouse, late);
+  const {x, y, width} = (await tile(page, early).boundingBox())!;
+  await mouse.moveTo({x: x + width - 4, y: y + 4});
+  await expect(lifted(page).getByText('10:00')).toBeInViewport({ratio: 0.99});
+});
+
+test('a tab that was out of sight during a move catches up when it is shown', async ({
+  page,
+  team,
+  open,
+}) => {
+  const [early, late] = await plan(team, ['10:00', '14:00']);
+  await page.setViewportSize({width: 1440, height: 900});
+  await open('calendar');
+  const shown = tile(page, early).filter({visible: true});
+  await expect(shown).toContainText('10:00');
+  await page.getByRole('tab', {name: 'Feed'}).click();
+  await expect(page.getByText('Moving posts')).toBeVisible();
+  await shown.hover();
+  await shown.focus();
+  for (const key of ['Space', 'ArrowLeft', 'Space']) {
+    await page.keyboard.press(key);
+  }
+  await expectSaved(team, [early, late], ['14:00', '10:00']);
+  await expect(tile(page, early).filter({visible: false})).toContainText(
+    '10:00',
+  );
+  await page.getByRole('tab', {name: 'Calendar'}).click();
+  await expect(page.getByText('Moving posts')).toBeHidden();
+  await expect(shown).toContainText('14:00');
+});
+
 test('beside the calendar, the keyboard makes the same moves', async ({
   page,
   team,

@@ -3,17 +3,19 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
+import type {RunningAction} from '../../../lib/services/useAction';
 import {EmptyState, ErrorState, LoadingState} from '../../ui';
 import type {Planner} from './usePlanner';
 
 interface EmptyFeedProps {
   planner: Planner;
+  refresh: RunningAction<[]>;
 }
 
-export function EmptyFeed({planner}: EmptyFeedProps): ReactElement {
+export function EmptyFeed({planner, refresh}: EmptyFeedProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {account, error, planned, refresh} = planner;
+  const {account, error, planned} = planner;
   if (error) {
     return <ErrorState message={error.message} onRetry={planner.reload} />;
   }

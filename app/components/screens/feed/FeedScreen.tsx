@@ -1,19 +1,37 @@
-import {faEye} from '@fortawesome/free-solid-svg-icons/faEye';
-import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import type {SocialAccount} from '@ninefold/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {usePlatform} from '../../../lib/platform/context';
 import {colors, space} from '../../../styles/theme';
 import {AccountChips, OfflineStrip, SyncNotices} from '../../shared';
-import {Chip, IconButton, Screen, useLayout} from '../../ui';
+import {Screen, useLayout} from '../../ui';
+import {FeedActions} from './FeedActions';
 import {FeedGuide} from './FeedGuide';
 import {MoveBar} from './MoveBar';
 import {NoAccounts} from './NoAccounts';
 import {PlannerBody} from './PlannerBody';
 import {useFeedAccount} from './useFeedAccount';
 import {usePlanner} from './usePlanner';
+
+function FeedAccounts(): ReactElement {
+  const {accounts, account, choose} = useFeedAccount();
+  return (
+    <AccountChips
+      accounts={accounts}
+      selectedIds={account ? [account.id] : []}
+      onPress={choose}
+    />
+  );
+}
+
+// Made once, so that a move does not draw them again.
+const accountChips = <FeedAccounts />;
+const notices = (
+  <>
+    <OfflineStrip />
+    <SyncNotices />
+  </>
+);
 
 interface AccountScreenProps {
   account: SocialAccount;
@@ -22,50 +40,26 @@ interface AccountScreenProps {
 function AccountScreen({account}: AccountScreenProps): ReactElement {
   const {t} = useTranslation();
   const {wide} = useLayout();
-  const hasNoPull = usePlatform().name === 'web';
-  const {accounts, choose} = useFeedAccount();
   const planner = usePlanner(account);
-  const {refresh} = planner;
   const withGuide = wide && planner.tiles.length > 0;
   return (
     <Screen
       title={t('feed.title')}
       actions={
-        <View style={styles.actions}>
-          {hasNoPull && (
-            <IconButton
-              icon={faRotateRight}
-              color={refresh.isBusy ? 'outline' : 'quiet'}
-              aria-busy={refresh.isBusy}
-              label={t('feed.refresh')}
-              onPress={refresh.run}
-            />
-          )}
-          <Chip
-            multiple
-            icon={faEye}
-            label={t('feed.preview')}
-            selected={planner.isPreview}
-            onPress={planner.togglePreview}
-          />
-        </View>
+        <FeedActions
+          account={account}
+          reload={planner.reload}
+          isPreview={planner.isPreview}
+          togglePreview={planner.togglePreview}
+        />
       }
       toolbar={
         <View style={styles.toolbar}>
-          <AccountChips
-            accounts={accounts}
-            selectedIds={[account.id]}
-            onPress={choose}
-          />
+          {accountChips}
           {!wide && <MoveBar planner={planner} />}
         </View>
       }
-      notices={
-        <>
-          <OfflineStrip />
-          <SyncNotices />
-        </>
-      }>
+      notices={notices}>
       <View style={styles.columns}>
         <View style={[styles.profile, withGuide && styles.framed]}>
           {withGuide && (
@@ -94,7 +88,6 @@ export function FeedScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row'},
   toolbar: {gap: space.xs},
   moveBar: {
     paddingHorizontal: space.lg,

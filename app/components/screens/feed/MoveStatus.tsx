@@ -1,4 +1,4 @@
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
 import {lockOf} from '../../../lib/services/feed/tiles';
@@ -40,9 +40,13 @@ export function MoveStatus({planner}: MoveStatusProps): ReactElement {
   const {wide} = useLayout();
   const {zoneName} = useTimeFormat();
   const words = useDragWords(planner);
-  const count = planner.planned.filter(
-    ({status}) => status === 'draft' || status === 'scheduled',
-  ).length;
+  const {planned} = planner;
+  const count = useMemo(
+    () =>
+      planned.filter(({status}) => status === 'draft' || status === 'scheduled')
+        .length,
+    [planned],
+  );
 
   const howToMove = wide ? 'drag' : 'hold';
   const tally = t(`feed.status.${count < 2 ? 'few' : howToMove}`, {

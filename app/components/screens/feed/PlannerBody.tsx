@@ -8,18 +8,32 @@ import {useOpenPost} from '../../shared';
 import {Banner, FloatingButton} from '../../ui';
 import {AddDrafts} from './AddDrafts';
 import {DraftStrip} from './DraftStrip';
-import {isInHand, useDragState} from './drag/dragState';
+import {useDragState} from './drag/dragState';
 import {EmptyFeed} from './EmptyFeed';
 import {FeedGrid} from './grid/FeedGrid';
 import {GridFooter} from './GridFooter';
 import {ImportedPostDialog} from './ImportedPostDialog';
 import {ScheduleDraftsDialog} from './ScheduleDraftsDialog';
 import type {Planner} from './usePlanner';
+import {useRefresh} from './useRefresh';
 
 interface PlannerBodyProps {
   planner: Planner;
   /** False where the screen has the button elsewhere. */
   withAddButton?: boolean;
+}
+
+/** Keeps out of a moving tile's way until it has landed. */
+function AddButton({planner}: PlannerBodyProps): ReactElement | null {
+  const {t} = useTranslation();
+  const isAtRest = useDragState(planner.dragStore, ({lifted}) => !lifted);
+  return isAtRest ? (
+    <FloatingButton
+      icon={faPlus}
+      label={t('feed.add')}
+      onPress={() => planner.setAdding(true)}
+    />
+  ) : null;
 }
 
 export function PlannerBody({
@@ -30,8 +44,8 @@ export function PlannerBody({
   const openPost = useOpenPost();
   const [imported, setImported] = useState<ProfilePost | null>(null);
   const [isScheduling, setScheduling] = useState(false);
-  const {account, tiles, error, more, refresh, isPreview, dragStore} = planner;
-  const isDragging = useDragState(dragStore, isInHand);
+  const {account, tiles, error, more, isPreview, dragStore} = planner;
+  const refresh = useRefresh(account, planner.reload);
 
   const open = useCallback(
     (tile: FeedTile) => {
@@ -51,7 +65,7 @@ export function PlannerBody({
         onScheduleDrafts={() => setScheduling(true)}
       />
       {tiles.length === 0 ? (
-        <EmptyFeed planner={planner} />
+        <EmptyFeed planner={planner} refresh={refresh} />
       ) : (
         <>
           {error && error.status !== 0 && (
@@ -74,13 +88,7 @@ export function PlannerBody({
             onOpen={open}
             onEndReached={more.load}
           />
-          {withAddButton && !isPreview && !isDragging && (
-            <FloatingButton
-              icon={faPlus}
-              label={t('feed.add')}
-              onPress={() => planner.setAdding(true)}
-            />
-          )}
+          {withAddButton && !isPreview && <AddButton planner={planner} />}
         </>
       )}
       {planner.isAdding && (

@@ -1,8 +1,7 @@
 import type {SocialAccount} from '@ninefold/core';
-import {useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {isPlanned, type FeedTile} from '../../../lib/services/feed/tiles';
 import {useFeed, type Feed} from '../../../lib/services/feed/useFeed';
-import type {RunningAction} from '../../../lib/services/useAction';
 import {useAppSelector} from '../../../lib/store/hooks';
 import type {ShownPost} from '../../../lib/store/shownPosts';
 import {
@@ -12,7 +11,6 @@ import {
   type DragStore,
 } from './drag/dragState';
 import {useMoves, type Moves} from './useMoves';
-import {useRefresh} from './useRefresh';
 
 /** What the Feed tab and the panel beside the calendar have in common. */
 export interface Planner extends Feed, Moves {
@@ -20,7 +18,6 @@ export interface Planner extends Feed, Moves {
   /** Every post that has yet to go out, whether or not Preview shows it. */
   planned: ShownPost[];
   dragStore: DragStore;
-  refresh: RunningAction<[]>;
   isPreview: boolean;
   togglePreview(): void;
   isAdding: boolean;
@@ -52,13 +49,12 @@ export function usePlanner(account: SocialAccount): Planner {
   return {
     ...feed,
     ...useMoves(planned, moveKind, feed.reload),
-    refresh: useRefresh(account, feed.reload),
     account,
     tiles,
     planned,
     dragStore,
     isPreview,
-    togglePreview: () => setPreview(!isPreview),
+    togglePreview: useCallback(() => setPreview(was => !was), []),
     isAdding,
     setAdding(wanted) {
       setAdding(wanted);

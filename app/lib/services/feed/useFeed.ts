@@ -1,6 +1,6 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {openStatuses} from '@ninefold/core';
-import {useAppSelector} from '../../store/hooks';
+import {useSelectorInSight} from '../../store/inSight';
 import {selectPosts} from '../../store/shownPosts';
 import {usePosts} from '../posts/usePosts';
 import type {Loading} from '../useLoad';
@@ -17,20 +17,23 @@ export interface Feed extends Loading {
 export function useFeed(accountId: string): Feed {
   const planned = usePosts({accountId, status: openStatuses});
   const {listed, isWhole, more, ...profile} = useProfilePosts(accountId);
-  const all = useAppSelector(selectPosts);
+  const all = useSelectorInSight(selectPosts);
   const tiles = useMemo(() => {
     const ours = all.filter(post => post.accountId === accountId);
     const upcoming = [...planned.posts].reverse();
     return [...upcoming, ...publishedTiles(listed, isWhole, ours)];
   }, [all, accountId, planned.posts, listed, isWhole]);
+  const {reload: reloadPlanned} = planned;
+  const {reload: reloadProfile} = profile;
+  const reload = useCallback(() => {
+    reloadPlanned();
+    reloadProfile();
+  }, [reloadPlanned, reloadProfile]);
   return {
     tiles,
     more,
     isLoading: planned.isLoading || profile.isLoading,
     error: planned.error ?? profile.error,
-    reload() {
-      planned.reload();
-      profile.reload();
-    },
+    reload,
   };
 }

@@ -1,6 +1,7 @@
 import {useCallback, useMemo} from 'react';
 import {matchesFilter, type PostFilter} from '@ninefold/core';
 import {useAppSelector, useWorkspace} from '../../store/hooks';
+import {useSelectorInSight} from '../../store/inSight';
 import {selectPost, selectPosts, type ShownPost} from '../../store/shownPosts';
 import {useLoad, type Loading} from '../useLoad';
 import {useRuntime} from '../useRuntime';
@@ -21,7 +22,7 @@ export function usePosts(wanted: PostFilter): Loading & {posts: ShownPost[]} {
       [runtime, workspaceId, filter],
     ),
   );
-  const all = useAppSelector(selectPosts);
+  const all = useSelectorInSight(selectPosts);
   const posts = useMemo(
     () => all.filter(post => matchesFilter(post, filter)),
     [all, filter],

@@ -38,6 +38,7 @@ interface FeedGridProps extends Pick<Surface, 'tiles' | 'onDrop'> {
 
 // Left on, the list would scroll after the first visible tile whenever that one is moved.
 const unanchored = {disabled: true};
+const NARROW_BELOW = 375;
 const idOf = ({id}: FeedTile): string => id;
 
 export function FeedGrid({
@@ -53,6 +54,7 @@ export function FeedGrid({
   const format = useTimeFormat();
   const now = useNow();
   const today = format.wall(now).day;
+  const [isNarrow, setNarrow] = useState(false);
   const list = useRef<FlashListRef<FeedTile>>(null);
   const latest = useRef({tiles, onDrop});
   latest.current = {tiles, onDrop};
@@ -91,16 +93,22 @@ export function FeedGrid({
         drag={drag}
         format={format}
         today={today}
+        isNarrow={isNarrow}
         isPreview={isPreview}
         onPress={press}
       />
     ),
-    [now, drag, format, today, isPreview, press],
+    [now, drag, format, today, isNarrow, isPreview, press],
   );
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View testID="feed-grid" style={styles.grid}>
+      <View
+        testID="feed-grid"
+        style={styles.grid}
+        onLayout={({nativeEvent}) =>
+          setNarrow(nativeEvent.layout.width < NARROW_BELOW)
+        }>
         <CellContext value={drag}>
           <FlashList
             ref={list}

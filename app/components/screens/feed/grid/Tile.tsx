@@ -25,6 +25,7 @@ interface TileProps {
   drag: Drag;
   format: TimeFormat;
   today: string;
+  isNarrow: boolean;
   isPreview: boolean;
   onPress: (tile: FeedTile) => void;
 }
@@ -35,6 +36,7 @@ export const Tile = memo(function FeedTileButton({
   drag,
   format,
   today,
+  isNarrow,
   isPreview,
   onPress,
 }: TileProps): ReactElement {
@@ -54,10 +56,10 @@ export const Tile = memo(function FeedTileButton({
       <TileMarks
         tile={tile}
         lock={lock}
-        time={time && shortTime(format, today, time)}
+        time={time && shortTime(format, today, time, isNarrow)}
       />
     );
-  }, [format, today, tile, lock]);
+  }, [format, today, isNarrow, tile, lock]);
   const refusal = (isTarget || explains) && lock;
 
   useEffect(() => {

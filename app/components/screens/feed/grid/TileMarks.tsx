@@ -45,13 +45,15 @@ export function TileMarks(props: TileMarksProps): ReactElement {
   ].filter(icon => icon !== false);
   return (
     <View style={styles.marks}>
-      <View style={styles.icons}>
-        {icons.map(icon => (
-          <View key={icon.iconName} style={styles.icon}>
-            <Icon icon={icon} size={10} color="inverse" />
-          </View>
-        ))}
-      </View>
+      {icons.length > 0 && (
+        <View style={styles.icons}>
+          {icons.map(icon => (
+            <View key={icon.iconName} style={styles.icon}>
+              <Icon icon={icon} size={10} color="inverse" />
+            </View>
+          ))}
+        </View>
+      )}
       {isPlanned(tile) && tile.waiting && (
         <View style={styles.waiting}>
           <WaitingLabel post={tile} />
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
   marks: {
     ...StyleSheet.absoluteFill,
     alignItems: 'flex-start',
+    justifyContent: 'flex-end',
     gap: space.xs,
     padding: space.xs,
     overflow: 'hidden',

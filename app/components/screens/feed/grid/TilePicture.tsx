@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {FeedTile} from '../../../../lib/services/feed/tiles';
@@ -10,7 +10,7 @@ interface TilePictureProps {
   tile: FeedTile;
 }
 
-export function TilePicture({tile}: TilePictureProps): ReactElement {
+function Picture({tile}: TilePictureProps): ReactElement {
   const {t} = useTranslation();
   return tile.format === 'text' ? (
     <View style={styles.words}>
@@ -28,11 +28,17 @@ export function TilePicture({tile}: TilePictureProps): ReactElement {
   );
 }
 
+const drawnFrom = ['id', 'format', 'caption', 'thumbUrl'] as const;
+
+/** A move changes a post's time, and leaves its picture alone. */
+export const TilePicture = memo(Picture, (before, after) =>
+  drawnFrom.every(field => before.tile[field] === after.tile[field]),
+);
+
 const styles = StyleSheet.create({
   picture: {flex: 1, borderRadius: 0},
   words: {
     flex: 1,
-
     overflow: 'hidden',
     paddingTop: space.xl + space.xs,
     paddingHorizontal: space.sm,
