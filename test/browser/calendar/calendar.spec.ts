@@ -63,6 +63,7 @@ test('acceptance 11: Offline draft', async ({
   const draft = page.getByRole('button', {name: 'Written on the plane'});
   await expect(draft).toContainText('Waiting for connection');
 
+  await expect(page).toHaveURL(/calendar/);
   await page.reload();
   await expect(draft).toContainText('Waiting for connection');
   await expect(cached.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
