@@ -28,6 +28,7 @@ async function start(): Promise<void> {
       videoMs: 8000,
     },
     x: {host, port: ports.x, stateFile: resolve(DATA_DIR, 'x/state.json')},
+    mail: {stateFile: resolve(DATA_DIR, 'mail.json')},
     push: {host, port: ports.push},
   });
   const apiPort = await freePort();

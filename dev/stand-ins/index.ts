@@ -11,6 +11,7 @@ import {startX, type XStandIn} from './x';
 export interface StandInsOptions {
   instagram?: InstagramOptions;
   x?: StandInOptions;
+  mail?: Pick<StandInOptions, 'stateFile'>;
   push?: PushOptions;
 }
 
@@ -31,7 +32,7 @@ export async function startStandIns(
     instagram: await startInstagram(options.instagram),
     x: await startX(options.x),
     push: await startPushGateway(options.push),
-    mail: await startMailInbox(),
+    mail: await startMailInbox(options.mail?.stateFile),
   };
   const all = Object.values(standIns);
   return {

@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
+import {SavedState} from '../network/savedState';
 
 export interface ReceivedMail {
   to: string;
@@ -18,8 +19,9 @@ export interface MailInbox {
 }
 
 /** An SMTP server that keeps what it is sent and passes nothing on. */
-export async function startMailInbox(): Promise<MailInbox> {
-  const mails: ReceivedMail[] = [];
+export async function startMailInbox(stateFile?: string): Promise<MailInbox> {
+  const state = new SavedState(stateFile, {mails: [] as ReceivedMail[]});
+  const {mails} = state.data;
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -29,6 +31,7 @@ export async function startMailInbox(): Promise<MailInbox> {
         for (const {address} of envelope.rcptTo) {
           mails.push({to: address, subject, text, receivedAt: Date.now()});
         }
+        state.flush();
         done();
       }, done);
     },
