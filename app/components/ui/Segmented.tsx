@@ -10,6 +10,8 @@ interface SegmentedProps<Value extends string> {
   options: readonly {value: Value; label: string}[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Shares a column's width among the options. In a row, a phone would give them the whole row. */
+  fullWidth?: boolean;
 }
 
 export function Segmented<Value extends string>({
@@ -17,6 +19,7 @@ export function Segmented<Value extends string>({
   options,
   value,
   onChange,
+  fullWidth,
 }: SegmentedProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -28,7 +31,7 @@ export function Segmented<Value extends string>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={styles.target}>
+            style={[styles.target, fullWidth && styles.grow]}>
             <View style={[styles.segment, chosen && styles.chosen]}>
               <Text
                 variant={chosen ? 'label' : 'small'}
@@ -51,11 +54,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.well,
   },
   target: {
-    flexGrow: 1,
     minHeight: touchSize,
     justifyContent: 'center',
     borderRadius: radius.control,
   },
+  grow: {flexGrow: 1},
   segment: {
     minHeight: 36,
     alignItems: 'center',

@@ -111,6 +111,7 @@ export function CropDialog({
             />
           )}
           <Segmented
+            fullWidth
             label={t('library.crop.shape')}
             options={shapes}
             value={shape}

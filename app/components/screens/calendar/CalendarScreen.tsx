@@ -117,6 +117,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   disc: {
+    // In the flow, a phone stretches it to the full height for its growing child.
+    position: 'absolute',
     borderRadius: radius.round,
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
