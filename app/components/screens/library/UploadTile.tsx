@@ -26,7 +26,8 @@ export function UploadTile({
   const {id, stage, progress, previewUri, label} = upload;
   const {name} = upload.file;
   return (
-    <View testID={`upload-${name}`} style={tileStyles.cell}>
+    // Flattened on a phone, the cell would lie over its picture and take Cancel's taps.
+    <View collapsable={false} testID={`upload-${name}`} style={tileStyles.cell}>
       <View style={tileStyles.picture}>
         {previewUri !== undefined && (
           <Image
