@@ -7,11 +7,17 @@ import {TimezonePicker} from '../TimezonePicker';
 import type {SettingDialogProps} from './dialogProps';
 import {useWorkspaceForm} from './useWorkspaceForm';
 
+const dialogDismissalMs = 150;
+
 export function TimezoneDialog({onClose}: SettingDialogProps): ReactElement {
   const {t} = useTranslation();
   const current = useWorkspace().timezone;
   const [timezone, setTimezone] = useState<string>();
-  const form = useWorkspaceForm({}, {timezone}, onClose);
+  const form = useWorkspaceForm({}, {timezone}, () => {
+    // Told to close while its dialog is still up, iOS closes only the dialog.
+    setTimezone(undefined);
+    setTimeout(onClose, dialogDismissalMs);
+  });
   return (
     <TimezonePicker value={current} onChoose={setTimezone} onClose={onClose}>
       {timezone ? (
