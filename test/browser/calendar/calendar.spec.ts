@@ -1,5 +1,6 @@
 import {addDays, toWallTime} from '@ninefold/core';
 import {expect, expectAccessible, test} from '../support/fixtures';
+import {setOffline} from '../support/setOffline';
 
 test('acceptance 1: Empty start', async ({page, open}) => {
   await open('');
@@ -53,7 +54,7 @@ test('acceptance 11: Offline draft', async ({
   await expect(cached.locator('img')).toBeAttached();
   await page.evaluate('navigator.serviceWorker.ready');
 
-  await context.setOffline(true);
+  await setOffline(context, true);
   await page.getByRole('button', {name: 'Create post'}).click();
   await expect(page.getByRole('button', {name: 'Post now'})).toBeDisabled();
   await page
@@ -70,7 +71,7 @@ test('acceptance 11: Offline draft', async ({
   await expect(second.getByText('From the cache')).toBeVisible();
   await expect(second.getByText('Written on the plane')).toBeHidden();
 
-  await context.setOffline(false);
+  await setOffline(context, false);
   await expect(second.getByText('Written on the plane')).toBeVisible();
   await expect(draft).not.toContainText('Waiting for connection');
   const {items} = await team.owner.call('listPosts', {

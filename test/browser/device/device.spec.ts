@@ -1,4 +1,5 @@
 import {expect, test} from '../support/fixtures';
+import {setOffline} from '../support/setOffline';
 
 test('a new tab opens the app with no connection, thumbnails and all', async ({
   page,
@@ -22,7 +23,7 @@ test('a new tab opens the app with no connection, thumbnails and all', async ({
   });
   await page.close();
 
-  await context.setOffline(true);
+  await setOffline(context, true);
   const tab = await context.newPage();
   const response = await tab.goto('calendar?never=visited');
   expect(response?.fromServiceWorker()).toBe(true);

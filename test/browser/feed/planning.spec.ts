@@ -2,6 +2,7 @@ import {freeSlots} from '@ninefold/core';
 import {drawPhoto} from '../../../dev/pictures/artwork';
 import {centreOf, mouseOf} from '../../../dev/pointers';
 import {expect, test} from '../support/fixtures';
+import {setOffline} from '../support/setOffline';
 import {drag, dropOn, expectSaved, lift, lifted, plan, tile} from './support';
 
 test('an offline move waits, survives a restart and is then sent', async ({
@@ -18,7 +19,7 @@ test('an offline move waits, survives a restart and is then sent', async ({
     id => JSON.stringify(localStorage).includes(id),
     early.id,
   );
-  await context.setOffline(true);
+  await setOffline(context, true);
   await drag(page, mouseOf(page), early, late);
   await expect(tile(page, early)).toContainText(
     /Waiting for connection.*14:00/,
@@ -30,7 +31,7 @@ test('an offline move waits, survives a restart and is then sent', async ({
   );
   await expectSaved(team, [early, late], ['10:00', '14:00']);
 
-  await context.setOffline(false);
+  await setOffline(context, false);
   await expectSaved(team, [early, late], ['14:00', '10:00']);
   await expect(tile(page, early)).not.toContainText('Waiting');
 });

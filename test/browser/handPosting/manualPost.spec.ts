@@ -1,6 +1,7 @@
 import {drawVideo} from '../../../dev/pictures/video';
 import {PASSWORD} from '../../support/team';
 import {expect, expectAccessible, test} from '../support/fixtures';
+import {setOffline} from '../support/setOffline';
 import {
   addApprovedAccount,
   button,
@@ -80,12 +81,12 @@ test('with no approver, any member works through what waits', async ({
   await expectAccessible(page);
   await button(page, 'Undo').click();
 
-  await page.context().setOffline(true);
+  await setOffline(page.context(), true);
   await button(page, 'Mark as posted').click();
   await expect(
     page.getByRole('dialog').getByText('Waiting for connection'),
   ).toBeVisible();
-  await page.context().setOffline(false);
+  await setOffline(page.context(), false);
   await expect
     .poll(() => team.read(first))
     .toMatchObject({status: 'published', handledBy: member.user.id});

@@ -4,6 +4,7 @@ import {fileLimits, fromNow, MINUTE_MS} from '@ninefold/core';
 import {drawVideo} from '../../../dev/pictures/video';
 import {media} from '../../../server/src/db/schema/media';
 import {expect, expectAccessible, test} from '../support/fixtures';
+import {setOffline} from '../support/setOffline';
 import {button, library, photoFile, tiles, upload} from './support';
 
 test('acceptance 2: Upload', async ({page, team, open}) => {
@@ -100,7 +101,7 @@ test('an upload waits for a connection, survives a reload and arrives once', asy
   await expect(tiles(page)).toHaveCount(2);
   await page.evaluate(() => navigator.serviceWorker.ready);
 
-  await context.setOffline(true);
+  await setOffline(context, true);
   await page.getByRole('searchbox').fill('CREME');
   await expect(tiles(page)).toHaveCount(1);
   await upload(page, await photoFile('Tunnel.jpg'));
@@ -110,7 +111,7 @@ test('an upload waits for a connection, survives a reload and arrives once', asy
   await page.reload();
   await expect(waiting).toContainText('Waiting for connection');
   await expect(tiles(page)).toHaveCount(2);
-  await context.setOffline(false);
+  await setOffline(context, false);
 
   await expect(button(page, 'Tunnel, Photo')).toBeVisible();
   expect((await library(team)).map(({label}) => label)).toEqual([

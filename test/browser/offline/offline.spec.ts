@@ -1,6 +1,7 @@
 import {library, photoFile, tiles, upload} from '../media/support';
 import {button, field, heading} from '../people/controls';
 import {expect, test} from '../support/fixtures';
+import {setOffline} from '../support/setOffline';
 import {
   card,
   saveDraft,
@@ -24,7 +25,7 @@ test('two tabs share what waits, and each draft and upload arrives once', async 
   context,
   team,
 }) => {
-  await context.setOffline(true);
+  await setOffline(context, true);
   await saveDraft(page, 'Morning');
   await expect(card(page, 'Morning')).toContainText(WAITING);
   await showTab(page, 'Library');
@@ -35,7 +36,7 @@ test('two tabs share what waits, and each draft and upload arrives once', async 
   await showTab(tab, 'Calendar');
   await expect(card(tab, 'Morning')).toContainText(WAITING);
 
-  await context.setOffline(false);
+  await setOffline(context, false);
   await expect(card(tab, 'Morning')).not.toContainText(WAITING);
   await showTab(tab, 'Library');
   for (const each of [page, tab]) {
@@ -58,11 +59,11 @@ test('tabs sign out together, even offline, and sign in together', async ({
   const tab = await secondTab(page);
   watchConsole(tab);
   await expect(tab.getByText(team.owner.user.email)).toBeVisible();
-  await context.setOffline(true);
+  await setOffline(context, true);
   await button(page, /^Sign out/).click();
   await expect(field(tab, 'E-mail')).toHaveValue('');
 
-  await context.setOffline(false);
+  await setOffline(context, false);
   await signIn(page, member);
   await button(page, /Harbor Coffee/).click();
   await showTab(tab, 'Settings');
@@ -74,11 +75,11 @@ test('an expired session says so, and keeps what waits and what was being typed'
   context,
   team,
 }) => {
-  await context.setOffline(true);
+  await setOffline(context, true);
   await saveDraft(page, 'Morning');
   await write(page, 'Half a thought');
   await team.owner.call('signOut', {});
-  await context.setOffline(false);
+  await setOffline(context, false);
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await page.reload();
   await expect(field(page, 'E-mail')).toHaveValue(team.owner.user.email);
@@ -124,11 +125,11 @@ test('a full browser keeps an offline draft in the editor, saves it online, and 
       } catch {}
     }
   });
-  await context.setOffline(true);
+  await setOffline(context, true);
   await saveDraft(page, 'Morning');
   await expect(page.getByText('no room left')).toBeVisible();
 
-  await context.setOffline(false);
+  await setOffline(context, false);
   await button(page, 'Save draft').click();
   await expect.poll(() => savedCaptions(team)).toEqual(['Morning']);
   await showTab(page, 'Settings');
@@ -147,7 +148,7 @@ test('a member who was removed while offline can still copy what they wrote', as
   const member = await team.addMember();
   await open('editor', member);
   await field(page, 'Caption').fill('Closing early today');
-  await context.setOffline(true);
+  await setOffline(context, true);
   await button(page, 'Save draft').click();
   await expect(card(page, 'Closing early today')).toContainText(WAITING);
   await team.owner.call('removeMember', {
@@ -155,7 +156,7 @@ test('a member who was removed while offline can still copy what they wrote', as
     userId: member.user.id,
   });
 
-  await context.setOffline(false);
+  await setOffline(context, false);
   await expect(heading(page, 'Create workspace')).toBeVisible();
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await button(page, 'Copy text').click();
@@ -177,7 +178,7 @@ test('a Library that was never opened has its pictures offline', async ({
   await page.reload();
   await fetched;
   await untilStored(page, id);
-  await context.setOffline(true);
+  await setOffline(context, true);
   await page.goto('library');
   await expect(tiles(page).locator('img')).toHaveJSProperty(
     'naturalWidth',
@@ -204,9 +205,9 @@ test('on a weak signal the app opens, and a missing picture comes with the conne
   await page.goto('library');
   await expect(tiles(page).locator('svg')).toBeVisible();
 
-  await context.setOffline(true);
+  await setOffline(context, true);
   await context.unrouteAll();
-  await context.setOffline(false);
+  await setOffline(context, false);
   await expect(tiles(page).locator('img')).toHaveJSProperty(
     'naturalWidth',
     400,
